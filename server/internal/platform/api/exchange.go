@@ -1,0 +1,39 @@
+package api
+
+import (
+	"context"
+	"net/http"
+
+	"github.com/go-chi/chi/v5/middleware"
+)
+
+type exchangeKey struct{}
+
+// exchange is the HTTP request behind an operation.
+type exchange struct {
+	caller   Caller
+	request  *http.Request
+	response http.ResponseWriter
+}
+
+func exchangeOf(ctx context.Context) *exchange {
+	current, _ := ctx.Value(exchangeKey{}).(*exchange)
+	return current
+}
+
+// Request gives an operation its HTTP request, for cookies and origins.
+func Request(ctx context.Context) *http.Request { return exchangeOf(ctx).request }
+
+// SetCookie adds a cookie to an operation's answer.
+func SetCookie(ctx context.Context, cookie *http.Cookie) {
+	http.SetCookie(exchangeOf(ctx).response, cookie)
+}
+
+// Address names the caller's network for rate limits. One IPv6 subscriber holds a whole /64.
+func Address(ctx context.Context) string {
+	address := middleware.GetClientIPAddr(ctx).Unmap()
+	if network, err := address.Prefix(64); err == nil && address.Is6() {
+		return network.String()
+	}
+	return address.String()
+}

@@ -1,0 +1,72 @@
+package api
+
+import (
+	"errors"
+	"io"
+	"net/http"
+	"strings"
+
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
+	"golang.org/x/text/unicode/norm"
+
+	"ttc/internal/platform/text"
+)
+
+// nulMessage carries a field's name through huma, which keeps only an error's text.
+const nulMessage = "NUL in "
+
+var errNUL = errors.New("NUL")
+
+// jsonFormat tidies every string as it is read, so that limits count what is stored and no field can be forgotten.
+var jsonFormat = huma.Format{
+	Marshal: func(w io.Writer, value any) error { return json.MarshalWrite(w, value) },
+	Unmarshal: func(data []byte, into any) error {
+		if _, forValidation := into.(*any); forValidation {
+			return json.Unmarshal(data, into, tidyStrings)
+		}
+		err := json.Unmarshal(data, into, tidyStringsWithoutNUL)
+		if semantic, ok := errors.AsType[*json.SemanticError](err); ok && errors.Is(err, errNUL) {
+			return errors.New(nulMessage + strings.ReplaceAll(string(semantic.JSONPointer), "/", "."))
+		}
+		return err
+	},
+}
+
+var (
+	tidyStrings           = json.WithUnmarshalers(json.UnmarshalFromFunc(readString))
+	tidyStringsWithoutNUL = json.WithUnmarshalers(json.UnmarshalFromFunc(func(decoder *jsontext.Decoder, into *string) error {
+		if err := readString(decoder, into); err != nil {
+			return err
+		}
+		if strings.ContainsRune(*into, 0) {
+			return errNUL
+		}
+		return nil
+	}))
+)
+
+func readString(decoder *jsontext.Decoder, into *string) error {
+	if decoder.PeekKind() != '"' {
+		return errors.ErrUnsupported
+	}
+	token, err := decoder.ReadToken()
+	if err != nil {
+		return err
+	}
+	typed := token.String()
+	// Spaces around a password belong to it.
+	if strings.HasSuffix(strings.ToLower(decoder.StackPointer().LastToken()), "password") {
+		*into = norm.NFC.String(typed)
+	} else {
+		*into = text.Tidy(typed)
+	}
+	return nil
+}
+
+func writeJSON(w http.ResponseWriter, status int, body any) {
+	w.Header().Set("Content-Type", "application/json")
+	w.WriteHeader(status)
+	_ = json.MarshalWrite(w, body) // fails only when the caller has gone
+}

@@ -1,0 +1,171 @@
+// Package api declares HTTP operations. Each has an access level, validated input,
+// one error model and an entry in the OpenAPI document.
+package api
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/danielgtaylor/huma/v2/adapters/humachi"
+	"github.com/go-chi/chi/v5"
+	"github.com/google/uuid"
+
+	"ttc/internal/platform/fault"
+)
+
+const (
+	maxBodyBytes    = 512 << 10
+	bodyReadTimeout = 10 * time.Second
+	requestTimeout  = 20 * time.Second
+)
+
+// Op describes one operation.
+type Op struct {
+	ID      string // names the method of the generated client
+	Route   string // such as "GET /courses/{id}"
+	Access  Access
+	Summary string
+}
+
+// None is the input of an operation that takes nothing.
+type None struct{}
+
+// ByID is the input of an operation on one item.
+type ByID struct {
+	ID uuid.UUID `path:"id" format:"uuid"`
+}
+
+// Body is the input of an operation that takes a JSON body alone.
+type Body[T any] struct {
+	Body T
+}
+
+// BodyByID is the input of an operation that takes a JSON body for one item.
+type BodyByID[T any] struct {
+	ID   uuid.UUID `path:"id" format:"uuid"`
+	Body T
+}
+
+// Router collects the operations of all features.
+type Router struct {
+	mux          chi.Router
+	huma         huma.API
+	authenticate Authenticator
+}
+
+// NewRouter adds operations to mux, and serves their description at /openapi.json.
+func NewRouter(mux chi.Router, authenticate Authenticator) *Router {
+	config := huma.DefaultConfig("Team Training Community", "1")
+	config.OpenAPIPath, config.DocsPath, config.SchemasPath, config.CreateHooks = "", "", "", nil
+	config.Formats = map[string]huma.Format{"application/json": jsonFormat, "json": jsonFormat}
+	// Phones update late, so a field that this server doesn't know is ignored.
+	config.AllowAdditionalPropertiesByDefault = true
+	config.Components.SecuritySchemes = map[string]*huma.SecurityScheme{
+		"bearer": {Type: "http", Scheme: "bearer", BearerFormat: "JWT"},
+	}
+	router := &Router{mux: mux, huma: humachi.New(mux, config), authenticate: authenticate}
+	mux.Get("/openapi.json", func(w http.ResponseWriter, _ *http.Request) {
+		writeJSON(w, http.StatusOK, router.OpenAPI())
+	})
+	return router
+}
+
+// OpenAPI describes the operations added so far.
+func (r *Router) OpenAPI() *huma.OpenAPI { return r.huma.OpenAPI() }
+
+// Handle adds an operation that answers with JSON.
+func Handle[In, Out any](r *Router, op Op, handler func(context.Context, Caller, *In) (Out, error)) {
+	type output struct{ Body Out }
+	huma.Register(r.huma, r.describe(op), func(ctx context.Context, in *In) (*output, error) {
+		out, err := handler(ctx, exchangeOf(ctx).caller, in)
+		if err != nil {
+			return nil, publicError(ctx, err)
+		}
+		return &output{out}, nil
+	})
+}
+
+// HandleEmpty adds an operation that answers 204.
+func HandleEmpty[In any](r *Router, op Op, handler func(context.Context, Caller, *In) error) {
+	huma.Register(r.huma, r.describe(op), func(ctx context.Context, in *In) (*None, error) {
+		if err := handler(ctx, exchangeOf(ctx).caller, in); err != nil {
+			return nil, publicError(ctx, err)
+		}
+		return &None{}, nil
+	})
+}
+
+// HandleStream adds a public operation that moves bytes. It checks its own signature and sets its own deadlines.
+func HandleStream(r *Router, op Op, handler func(http.ResponseWriter, *http.Request) error) {
+	if op.Access != Public {
+		panic("stream operation " + op.ID + " must be public")
+	}
+	described := r.describe(op)
+	described.Responses = map[string]*huma.Response{"2XX": {Description: "Success"}}
+	described.Extensions["x-stream"] = true
+	for segment := range strings.SplitSeq(described.Path, "/") {
+		if name, isParam := strings.CutPrefix(segment, "{"); isParam {
+			described.Parameters = append(described.Parameters, &huma.Param{
+				Name: strings.TrimSuffix(name, "}"), In: "path", Required: true, Schema: &huma.Schema{Type: huma.TypeString},
+			})
+		}
+	}
+	r.OpenAPI().AddOperation(&described)
+	r.mux.MethodFunc(described.Method, described.Path, func(w http.ResponseWriter, req *http.Request) {
+		if err := handler(w, req); err != nil {
+			WriteError(w, req, err)
+		}
+	})
+}
+
+func (r *Router) describe(op Op) huma.Operation {
+	if op.Access == "" {
+		panic(fmt.Sprintf("operation %s declares no access level", op.ID))
+	}
+	method, path, _ := strings.Cut(op.Route, " ")
+	described := huma.Operation{
+		OperationID: op.ID, Method: method, Path: path, Summary: op.Summary,
+		MaxBodyBytes: maxBodyBytes, BodyReadTimeout: bodyReadTimeout,
+		Extensions:  map[string]any{"x-access": op.Access},
+		Middlewares: huma.Middlewares{r.guard(op.Access)},
+	}
+	if op.Access != Public {
+		described.Security = []map[string][]string{{"bearer": {}}}
+	}
+	return described
+}
+
+// guard runs before the input is read, so a refused caller learns nothing from validation.
+func (r *Router) guard(access Access) func(huma.Context, func(huma.Context)) {
+	return func(hc huma.Context, next func(huma.Context)) {
+		req, w := humachi.Unwrap(hc)
+		ctx, cancel := context.WithTimeout(req.Context(), requestTimeout)
+		defer cancel()
+		caller, err := r.admit(ctx, req, access)
+		if err != nil {
+			WriteError(w, req, err)
+			return
+		}
+		w.Header().Set("Cache-Control", "no-store")
+		next(huma.WithContext(hc, context.WithValue(ctx, exchangeKey{}, &exchange{caller, req, w})))
+	}
+}
+
+func (r *Router) admit(ctx context.Context, req *http.Request, access Access) (Caller, error) {
+	if access == Public {
+		return Caller{}, nil
+	}
+	token, found := strings.CutPrefix(req.Header.Get("Authorization"), "Bearer ")
+	if !found {
+		return Caller{}, fault.Unauthorized
+	}
+	caller, err := r.authenticate(ctx, token)
+	if err == nil && !caller.Has(access) {
+		err = fault.Forbidden
+	}
+	return caller, err
+}

@@ -1,0 +1,5 @@
+package localpg
+
+import "syscall"
+
+func endWithParent(attributes *syscall.SysProcAttr) { attributes.Pdeathsig = fastShutdown }

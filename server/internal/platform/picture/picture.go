@@ -1,0 +1,104 @@
+// Package picture turns an untrusted image into plain JPEGs: upright, opaque, bounded and without metadata.
+package picture
+
+import (
+	"bytes"
+	"errors"
+	"image"
+	"image/color"
+	_ "image/gif" // registers the format
+	"image/jpeg"
+	_ "image/png" // registers the format
+	"slices"
+
+	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/prism/meta/autometa"
+	"github.com/rwcarlsen/goexif/exif"
+	_ "golang.org/x/image/webp" // registers the format
+)
+
+const (
+	maxPixels     = 50_000_000
+	fullSide      = 1600
+	thumbnailSide = 640
+	jpegQuality   = 84
+)
+
+// Why a file is refused.
+var (
+	ErrUnreadable    = errors.New("not a JPEG, PNG, WebP or GIF picture")
+	ErrTooManyPixels = errors.New("more than 50 megapixels")
+)
+
+// Picture is a cleaned image.
+type Picture struct {
+	Full, Thumbnail []byte
+}
+
+// Clean checks the bytes, whatever they claim to be. Of an animation it keeps the first frame.
+func Clean(data []byte) (Picture, error) {
+	config, format, err := image.DecodeConfig(bytes.NewReader(data))
+	if err != nil || !slices.Contains([]string{"jpeg", "png", "webp", "gif"}, format) {
+		return Picture{}, ErrUnreadable
+	}
+	if int64(config.Width)*int64(config.Height) > maxPixels {
+		return Picture{}, ErrTooManyPixels
+	}
+	// Not imaging.Decode, which holds every frame of an animation in memory and refuses damaged EXIF.
+	decoded, _, err := image.Decode(bytes.NewReader(data))
+	if err != nil || decoded.Bounds().Empty() {
+		return Picture{}, ErrUnreadable
+	}
+	full := imaging.PasteOntoBackground(imaging.AsNRGBA(fit(decoded, fullSide)), color.White)
+	if turn, ok := turns[orientation(data)]; ok {
+		full = turn(full)
+	}
+	var cleaned Picture
+	if cleaned.Full, err = encode(full); err != nil {
+		return Picture{}, err
+	}
+	cleaned.Thumbnail, err = encode(fit(full, thumbnailSide))
+	return cleaned, err
+}
+
+// turns undoes each EXIF orientation.
+var turns = map[int]func(image.Image) image.Image{
+	2: imaging.FlipH, 3: imaging.Rotate180, 4: imaging.FlipV, 5: imaging.Transpose,
+	6: imaging.Rotate270, 7: imaging.Transverse, 8: imaging.Rotate90,
+}
+
+// orientation is 0 when the picture doesn't say.
+func orientation(data []byte) int {
+	metadata, _, err := autometa.Load(bytes.NewReader(data))
+	if err != nil || metadata == nil {
+		return 0
+	}
+	tags, _ := metadata.Exif() // damage elsewhere in the block still leaves the main tags
+	if tags == nil {
+		return 0
+	}
+	tag, err := tags.Get(exif.Orientation)
+	if err != nil || tag.Count == 0 {
+		return 0
+	}
+	value, _ := tag.Int(0)
+	return value
+}
+
+func fit(source image.Image, side int) image.Image {
+	width, height := source.Bounds().Dx(), source.Bounds().Dy()
+	long := max(width, height)
+	if long <= side {
+		return source
+	}
+	scale := func(length int) int { return max(1, (length*side+long/2)/long) }
+	return imaging.Resize(source, scale(width), scale(height), imaging.CatmullRom)
+}
+
+func encode(source image.Image) ([]byte, error) {
+	// Every pixel is opaque by now, so the two layouts are the same, and the encoder is fast on RGBA alone.
+	opaque := imaging.AsNRGBA(source)
+	var encoded bytes.Buffer
+	err := jpeg.Encode(&encoded, &image.RGBA{Pix: opaque.Pix, Stride: opaque.Stride, Rect: opaque.Rect}, &jpeg.Options{Quality: jpegQuality})
+	return encoded.Bytes(), err
+}

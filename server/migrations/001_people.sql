@@ -1,0 +1,32 @@
+-- +goose Up
+CREATE UNLOGGED TABLE throttles (
+  key bytea PRIMARY KEY,
+  hits int NOT NULL,
+  resets_at timestamptz NOT NULL
+);
+
+CREATE TABLE accounts (
+  id uuid PRIMARY KEY,
+  email text NOT NULL CONSTRAINT accounts_email_unique UNIQUE,
+  password_hash text NOT NULL
+);
+
+CREATE TABLE profiles (
+  id uuid PRIMARY KEY,
+  auth_uid uuid NOT NULL UNIQUE REFERENCES accounts ON DELETE CASCADE,
+  display_name text NOT NULL,
+  avatar_key text,
+  bio text NOT NULL DEFAULT '',
+  language text NOT NULL CHECK (language IN ('fr', 'en', 'de', 'it', 'ar')),
+  status text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'suspended')),
+  status_reason text NOT NULL DEFAULT '',
+  role text NOT NULL CHECK (role IN ('member', 'staff')),
+  is_owner boolean NOT NULL DEFAULT false CHECK (role = 'staff' OR NOT is_owner),
+  sponsor_id uuid REFERENCES profiles CHECK (sponsor_id <> id),
+  sponsor_code text NOT NULL UNIQUE,
+  created_at timestamptz NOT NULL,
+  approved_at timestamptz
+);
+CREATE INDEX ON profiles (sponsor_id);
+CREATE INDEX ON profiles (status, created_at, id) WHERE status <> 'approved';
+CREATE INDEX ON profiles (id) WHERE role = 'staff';
