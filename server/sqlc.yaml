@@ -16,3 +16,31 @@ sql:
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/course/queries
+    gen: { go: { <<: *go, out: internal/feature/course/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/settings/queries.sql
+    gen: { go: { <<: *go, out: internal/feature/settings/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/member/queries.sql
+    gen: { go: { <<: *go, out: internal/feature/member/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/auth/queries.sql
+    gen: { go: { <<: *go, out: internal/feature/auth/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/media/queries.sql
+    gen: { go: { <<: *go, out: internal/feature/media/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/points/queries.sql
+    gen: { go: { <<: *go, out: internal/feature/points/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/notification/queries.sql
+    gen: { go: { <<: *go, out: internal/feature/notification/store } }

@@ -30,3 +30,20 @@ CREATE TABLE profiles (
 CREATE INDEX ON profiles (sponsor_id);
 CREATE INDEX ON profiles (status, created_at, id) WHERE status <> 'approved';
 CREATE INDEX ON profiles (id) WHERE role = 'staff';
+
+-- One row for each signed-in device. Only hashes of its refresh tokens are kept.
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  family_hash bytea NOT NULL UNIQUE,
+  current_hash bytea NOT NULL,
+  previous_hash bytea,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON sessions (account_id);
+
+CREATE TABLE team (
+  only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
+  name text NOT NULL,
+  time_zone text NOT NULL
+);

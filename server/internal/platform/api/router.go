@@ -67,11 +67,21 @@ func NewRouter(mux chi.Router, authenticate Authenticator) *Router {
 	config.Components.SecuritySchemes = map[string]*huma.SecurityScheme{
 		"bearer": {Type: "http", Scheme: "bearer", BearerFormat: "JWT"},
 	}
+	config.OnAddOperation = append(config.OnAddOperation, forbidNull)
 	router := &Router{mux: mux, huma: humachi.New(mux, config), authenticate: authenticate}
 	mux.Get("/openapi.json", func(w http.ResponseWriter, _ *http.Request) {
 		writeJSON(w, http.StatusOK, router.OpenAPI())
 	})
 	return router
+}
+
+// forbidNull corrects huma, which calls a pointer nullable although omitzero leaves it out instead.
+func forbidNull(document *huma.OpenAPI, _ *huma.Operation) {
+	for _, schema := range document.Components.Schemas.Map() {
+		for _, property := range schema.Properties {
+			property.Nullable = false
+		}
+	}
 }
 
 // OpenAPI describes the operations added so far.
@@ -100,6 +110,7 @@ func HandleEmpty[In any](r *Router, op Op, handler func(context.Context, Caller,
 }
 
 // HandleStream adds a public operation that moves bytes. It checks its own signature and sets its own deadlines.
+// The signature is its only credential, so pages of any origin may call it.
 func HandleStream(r *Router, op Op, handler func(http.ResponseWriter, *http.Request) error) {
 	if op.Access != Public {
 		panic("stream operation " + op.ID + " must be public")
@@ -115,11 +126,22 @@ func HandleStream(r *Router, op Op, handler func(http.ResponseWriter, *http.Requ
 		}
 	}
 	r.OpenAPI().AddOperation(&described)
+	r.mux.Options(described.Path, answerPreflight)
 	r.mux.MethodFunc(described.Method, described.Path, func(w http.ResponseWriter, req *http.Request) {
+		w.Header().Set("Access-Control-Allow-Origin", "*")
+		w.Header().Set("Access-Control-Expose-Headers", "Content-Range, Accept-Ranges")
 		if err := handler(w, req); err != nil {
 			WriteError(w, req, err)
 		}
 	})
+}
+
+func answerPreflight(w http.ResponseWriter, _ *http.Request) {
+	header := w.Header()
+	header.Set("Access-Control-Allow-Origin", "*")
+	header.Set("Access-Control-Allow-Methods", "GET, PUT")
+	header.Set("Access-Control-Allow-Headers", "Content-Type, Range")
+	w.WriteHeader(http.StatusNoContent)
 }
 
 func (r *Router) describe(op Op) huma.Operation {

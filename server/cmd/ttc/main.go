@@ -1,0 +1,35 @@
+// Command ttc is the server of Team Training Community.
+package main
+
+import (
+	"encoding/json"
+	"fmt"
+	"os"
+	_ "time/tzdata" // the team's zone must load on a machine without zone files
+
+	"github.com/alecthomas/kong"
+
+	"ttc/internal/app"
+)
+
+type commands struct {
+	Serve   serveCommand   `cmd:"" help:"Run the server."`
+	OpenAPI openAPICommand `cmd:"" name:"openapi" help:"Print the OpenAPI document."`
+}
+
+func main() {
+	command := kong.Parse(&commands{}, kong.Name("ttc"), kong.DefaultEnvars("TTC"),
+		kong.Description("The server of Team Training Community."))
+	if err := command.Run(); err != nil {
+		fmt.Fprintln(os.Stderr, "ttc:", err)
+		os.Exit(1)
+	}
+}
+
+type openAPICommand struct{}
+
+func (openAPICommand) Run() error {
+	encoder := json.NewEncoder(os.Stdout)
+	encoder.SetIndent("", "  ")
+	return encoder.Encode(app.New(app.Config{}).OpenAPI)
+}

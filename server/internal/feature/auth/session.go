@@ -1,0 +1,137 @@
+package auth
+
+import (
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"encoding/base64"
+	"errors"
+	"slices"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"ttc/internal/feature/auth/store"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/fault"
+)
+
+const (
+	accessLifetime = 15 * time.Minute
+	// idleLifetime is how long a device stays signed in without being used.
+	idleLifetime = 180 * 24 * time.Hour
+
+	familyBytes = 16
+	secretBytes = sha256.Size
+)
+
+// Tokens are a device's sign-in.
+type Tokens struct {
+	AccessToken  string    `json:"accessToken"`
+	RefreshToken string    `json:"refreshToken,omitzero" doc:"Absent with useCookie."`
+	ProfileID    uuid.UUID `json:"profileId" format:"uuid"`
+}
+
+// refreshToken is a family, which names the session for life, followed by a secret, which changes with each use.
+// The family is how an outdated token is recognised without keeping every hash.
+type refreshToken []byte
+
+func parseRefreshToken(encoded string) (token refreshToken, ok bool) {
+	token, err := base64.RawURLEncoding.DecodeString(encoded)
+	return token, err == nil && len(token) == familyBytes+secretBytes
+}
+
+func (t refreshToken) family() []byte { return t[:familyBytes] }
+
+func hashOf(secret []byte) []byte {
+	sum := sha256.Sum256(secret)
+	return sum[:]
+}
+
+type accessClaims struct {
+	jwt.RegisteredClaims
+	SessionID uuid.UUID `json:"sid"`
+}
+
+func (s *Service) startSession(ctx context.Context, who identity) (Tokens, error) {
+	id, token := uuid.New(), make(refreshToken, familyBytes+secretBytes)
+	rand.Read(token)
+	if err := s.queries.CreateSession(ctx, store.CreateSessionParams{
+		ID: id, AccountID: who.accountID, FamilyHash: hashOf(token.family()), CurrentHash: hashOf(token),
+		ExpiresAt: s.clock.Now().Add(idleLifetime),
+	}); err != nil {
+		return Tokens{}, err
+	}
+	return s.issue(who, id, token)
+}
+
+// refresh trades a token for its successor. The successor is computed from the token, so a retry
+// or a second tab gets the same one. Once that has been used, the token can only be a stolen copy.
+func (s *Service) refresh(ctx context.Context, encoded string) (Tokens, error) {
+	token, ok := parseRefreshToken(encoded)
+	if !ok {
+		return Tokens{}, fault.Unauthorized
+	}
+	successor, now := slices.Concat(token.family(), s.refreshKey.Sign(token)), s.clock.Now()
+	session, err := s.queries.RotateSession(ctx, store.RotateSessionParams{
+		FamilyHash: hashOf(token.family()), PresentedHash: hashOf(token), SuccessorHash: hashOf(successor),
+		Now: now, ExpiresAt: now.Add(idleLifetime),
+	})
+	if errors.Is(err, pgx.ErrNoRows) {
+		if err = s.signOut(ctx, encoded); err == nil {
+			err = fault.Unauthorized
+		}
+	}
+	if err != nil {
+		return Tokens{}, err
+	}
+	return s.issue(identity{session.AccountID, session.ProfileID}, session.ID, successor)
+}
+
+func (s *Service) signOut(ctx context.Context, encoded string) error {
+	token, ok := parseRefreshToken(encoded)
+	if !ok {
+		return nil
+	}
+	return s.queries.DeleteSession(ctx, hashOf(token.family()))
+}
+
+func (s *Service) issue(who identity, sessionID uuid.UUID, token refreshToken) (Tokens, error) {
+	now := s.clock.Now()
+	accessToken, err := jwt.NewWithClaims(jwt.SigningMethodHS256, accessClaims{
+		SessionID: sessionID,
+		RegisteredClaims: jwt.RegisteredClaims{
+			Subject: who.accountID.String(), IssuedAt: jwt.NewNumericDate(now), ExpiresAt: jwt.NewNumericDate(now.Add(accessLifetime)),
+		},
+	}).SignedString([]byte(s.accessKey))
+	return Tokens{accessToken, base64.RawURLEncoding.EncodeToString(token), who.profileID}, err
+}
+
+// Authenticate is the api.Authenticator. It reads the session and profile each time, so changes apply at once.
+func (s *Service) Authenticate(ctx context.Context, accessToken string) (api.Caller, error) {
+	var claims accessClaims
+	if _, err := jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return []byte(s.accessKey), nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.clock.Now),
+	); err != nil {
+		return api.Caller{}, fault.Unauthorized
+	}
+	accountID, err := uuid.Parse(claims.Subject)
+	if err != nil {
+		return api.Caller{}, fault.Unauthorized
+	}
+	row, err := s.queries.GetCaller(ctx, store.GetCallerParams{SessionID: claims.SessionID, AccountID: accountID})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Caller{}, fault.Unauthorized
+	}
+	return api.Caller{
+		ProfileID: row.ID, SessionID: claims.SessionID, Status: api.Status(row.Status),
+		Language: api.Language(row.Language), IsStaff: row.Role == "staff",
+	}, err
+}
+
+// Sweep forgets sessions that have expired.
+func (s *Service) Sweep(ctx context.Context) error {
+	return s.queries.DeleteExpiredSessions(ctx, s.clock.Now())
+}

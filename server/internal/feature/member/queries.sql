@@ -1,0 +1,56 @@
+-- name: Create :execrows
+INSERT INTO profiles (id, auth_uid, display_name, language, status, role, sponsor_id, sponsor_code, created_at)
+VALUES (@id, @auth_uid, @display_name, @language, 'pending', 'member', @sponsor_id, @sponsor_code, @created_at)
+ON CONFLICT (sponsor_code) DO NOTHING;
+
+-- name: MakeOwner :exec
+UPDATE profiles SET status = 'approved', role = 'staff', is_owner = true, approved_at = @now::timestamptz,
+  display_name = @display_name, language = @language
+WHERE id = @id;
+
+-- name: GrantStaff :one
+UPDATE profiles SET role = 'staff' WHERE id = @id AND status = 'approved' RETURNING id;
+
+-- name: FindSponsor :one
+SELECT id, display_name FROM profiles WHERE sponsor_code = @code AND status = 'approved';
+
+-- name: GetMe :one
+SELECT p.id, a.email, p.display_name, p.avatar_key, p.bio, p.language, p.status, p.status_reason, p.role, p.is_owner,
+  p.sponsor_code, p.sponsor_id, p.created_at,
+  coalesce(sponsor.display_name, '')::text AS sponsor_name, coalesce(t.points, 0)::int AS points
+FROM profiles p
+JOIN accounts a ON a.id = p.auth_uid
+LEFT JOIN profiles sponsor ON sponsor.id = p.sponsor_id
+LEFT JOIN point_totals t ON t.profile_id = p.id
+WHERE p.id = @id;
+
+-- name: Update :one
+UPDATE profiles SET
+  display_name = coalesce(sqlc.narg(display_name), display_name),
+  bio = coalesce(sqlc.narg(bio), bio),
+  language = coalesce(sqlc.narg(language), language)
+WHERE id = @id RETURNING avatar_key;
+
+-- name: SetAvatar :exec
+UPDATE profiles SET avatar_key = nullif(@avatar_key::text, '') WHERE id = @id;
+
+-- name: ListApplicants :many
+SELECT p.id, a.email, p.display_name, p.avatar_key, p.bio, p.language, p.status, p.status_reason, p.created_at,
+  coalesce(sponsor.display_name, '')::text AS sponsor_name
+FROM profiles p
+JOIN accounts a ON a.id = p.auth_uid
+LEFT JOIN profiles sponsor ON sponsor.id = p.sponsor_id
+WHERE p.status <> 'approved' AND p.status = @status AND (p.created_at, p.id) > (@after_time::timestamptz, @after_id::uuid)
+ORDER BY p.created_at, p.id LIMIT @row_limit;
+
+-- name: Approve :many
+UPDATE profiles SET status = 'approved', status_reason = '', approved_at = @now::timestamptz WHERE id IN (
+  SELECT p.id FROM profiles p WHERE p.id = ANY(@ids::uuid[]) AND p.status IN ('pending', 'rejected')
+  ORDER BY p.id FOR NO KEY UPDATE -- one order, so that two overlapping batches cannot deadlock
+) RETURNING id;
+
+-- name: LockStatus :one
+SELECT status FROM profiles WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: Reject :exec
+UPDATE profiles SET status = 'rejected', status_reason = @reason WHERE id = @id;

@@ -1,0 +1,64 @@
+// Package settings holds what describes the team itself: its name, time zone and public texts.
+package settings
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"ttc/internal/feature/settings/store"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/fault"
+)
+
+// ErrAlreadySetUp answers a second attempt to create the team.
+var ErrAlreadySetUp = fault.Define(http.StatusConflict, "already_set_up")
+
+// Team is what anyone may know about the team.
+type Team struct {
+	Ready    bool   `json:"ready" doc:"False until the owner has used the set-up link."`
+	Name     string `json:"name"`
+	TimeZone string `json:"timeZone"`
+}
+
+// Service reads and creates the team.
+type Service struct {
+	queries *store.Queries
+}
+
+// New makes the Service.
+func New(pool *pgxpool.Pool) *Service { return &Service{store.New(pool)} }
+
+// Register adds the operations.
+func (s *Service) Register(r *api.Router) {
+	api.Handle(r, api.Op{ID: "getTeam", Route: "GET /team", Access: api.Public, Summary: "Get the team's name and time zone"},
+		func(ctx context.Context, _ api.Caller, _ *api.None) (Team, error) { return s.Team(ctx) })
+	api.Handle(r, api.Op{ID: "getTeamTexts", Route: "GET /team/texts/{language}", Access: api.Public, Summary: "Get the rules, the privacy text and the contact"},
+		getTexts)
+}
+
+// Team describes the team, also before it exists.
+func (s *Service) Team(ctx context.Context) (Team, error) {
+	row, err := s.queries.GetTeam(ctx)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return Team{TimeZone: "UTC"}, nil
+	}
+	return Team{Ready: true, Name: row.Name, TimeZone: row.TimeZone}, err
+}
+
+// Create makes the team, once.
+func (s *Service) Create(ctx context.Context, tx pgx.Tx, name, timeZone string) error {
+	// Go reads "" and "Local" as zones, which no app would.
+	if _, err := time.LoadLocation(timeZone); err != nil || timeZone == "" || timeZone == "Local" {
+		return fault.BadValue.On("timeZone")
+	}
+	created, err := store.New(tx).CreateTeam(ctx, store.CreateTeamParams{Name: name, TimeZone: timeZone})
+	if err == nil && created == 0 {
+		return ErrAlreadySetUp
+	}
+	return err
+}

@@ -1,0 +1,16 @@
+-- +goose Up
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+  type text NOT NULL,
+  target_id uuid NOT NULL,
+  actor_id uuid REFERENCES profiles ON DELETE CASCADE,
+  subject text NOT NULL,
+  outcome text NOT NULL,
+  read boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON notifications (profile_id, created_at, id);
+CREATE INDEX ON notifications (profile_id) WHERE NOT read;
+CREATE INDEX ON notifications (target_id) WHERE NOT read;
+CREATE INDEX ON notifications (actor_id);
