@@ -1,0 +1,1041 @@
+// Generated from api/openapi.json by `npm run generate`. Do not edit.
+
+export type Applicant = {
+  avatarUrl?: string;
+  bio: string;
+  createdAt: string;
+  displayName: string;
+  email: string;
+  id: string;
+  language: 'fr' | 'en' | 'de' | 'it' | 'ar';
+  rejectReason?: string;
+  sponsorName?: string;
+  status: 'pending' | 'approved' | 'rejected' | 'suspended';
+};
+
+export type ApprovalInput = {
+  ids: string[];
+};
+
+export type Assignment = {
+  comment?: string;
+  grade?: number;
+  id: string;
+  imageKeys: string[];
+  images: AssignmentImage[];
+  lessonId: string;
+  /** While it waits again: why it was sent back. */
+  previousComment?: string;
+  /** How many times it was handed in. */
+  revision: number;
+  status: 'submitted' | 'graded' | 'redo';
+  submittedAt: string;
+  text: string;
+  updatedAt: string;
+};
+
+export type AssignmentAnswer = {
+  /** New for each hand-in, the same when sending it again. */
+  id: string;
+  /** New uploads, and the keys of earlier images to keep. */
+  imageKeys?: string[];
+  text: string;
+};
+
+export type AssignmentImage = {
+  key: string;
+  thumbnailUrl: string;
+  url: string;
+};
+
+export type Badges = {
+  /** 0 except for staff. */
+  approvals: number;
+  notifications: number;
+  /** 0 except for staff. */
+  submissions: number;
+};
+
+export type Certificate = {
+  courseId: string;
+  /** The course's title when it was issued. */
+  courseTitle: string;
+  /** The member's name when it was issued. */
+  displayName: string;
+  id: string;
+  issuedAt: string;
+  serial: string;
+  teamName: string;
+  /** The public check page, for the QR code. */
+  verifyUrl: string;
+};
+
+export type CertificateFacts = {
+  /** The course's title when it was issued. */
+  courseTitle: string;
+  /** The member's name when it was issued. */
+  displayName: string;
+  issuedAt: string;
+};
+
+export type Course = {
+  canReview: boolean;
+  completedCount: number;
+  /** A thumbnail, except in a course's own page. */
+  coverUrl?: string;
+  description: string;
+  hasCertificate: boolean;
+  id: string;
+  lessonCount: number;
+  lessons: LessonSummary[];
+  myReview?: OwnReview;
+  /** The first unfinished lesson. */
+  nextLesson?: LessonSummary;
+  /** Percent, rounded down. */
+  progress: number;
+  /** The average of the stars to one decimal. Absent without reviews. */
+  rating?: number;
+  reviewCount: number;
+  started: boolean;
+  title: string;
+};
+
+export type CourseEdit = {
+  coverKey?: string;
+  description?: string;
+  title: string;
+  /** The version that the editor started from. */
+  version: number;
+};
+
+export type CourseMember = {
+  avatarUrl?: string;
+  displayName: string;
+  id: string;
+};
+
+export type CourseSummary = {
+  completedCount: number;
+  /** A thumbnail, except in a course's own page. */
+  coverUrl?: string;
+  hasCertificate: boolean;
+  id: string;
+  lessonCount: number;
+  /** Percent, rounded down. */
+  progress: number;
+  /** The average of the stars to one decimal. Absent without reviews. */
+  rating?: number;
+  reviewCount: number;
+  started: boolean;
+  title: string;
+};
+
+export type CurrentCourse = {
+  completedCount: number;
+  /** A thumbnail, except in a course's own page. */
+  coverUrl?: string;
+  hasCertificate: boolean;
+  id: string;
+  lessonCount: number;
+  /** What the next lesson waits for. */
+  missing: 'mark_done' | 'quiz' | 'assignment' | 'grade' | 'redo';
+  nextLesson: LessonSummary;
+  /** Percent, rounded down. */
+  progress: number;
+  /** The average of the stars to one decimal. Absent without reviews. */
+  rating?: number;
+  reviewCount: number;
+  started: boolean;
+  title: string;
+};
+
+export type ApiErrorBody = {
+  code:
+    | 'already_graded'
+    | 'already_set_up'
+    | 'already_uploaded'
+    | 'archived'
+    | 'bad_setup_link'
+    | 'conflict'
+    | 'course_full'
+    | 'course_not_started'
+    | 'disk_full'
+    | 'edited_meanwhile'
+    | 'forbidden'
+    | 'internal'
+    | 'invalid'
+    | 'last_published_lesson'
+    | 'lesson_locked'
+    | 'link_expired'
+    | 'malformed'
+    | 'no_assignment'
+    | 'no_published_lesson'
+    | 'not_found'
+    | 'quiz_changed'
+    | 'quiz_first'
+    | 'rate_limited'
+    | 'submission_changed'
+    | 'too_large'
+    | 'too_many_pixels'
+    | 'too_slow'
+    | 'unauthorized'
+    | 'unavailable'
+    | 'unreadable_picture'
+    | 'unreadable_video'
+    | 'unsupported_type'
+    | 'wrong_credentials'
+    | 'wrong_size';
+  fields?: FieldError[];
+  /** Seconds to wait before trying again. */
+  retryAfter?: number;
+};
+
+export type FieldError = {
+  code:
+    | 'bad_email'
+    | 'bad_upload'
+    | 'bad_value'
+    | 'duplicate'
+    | 'email_taken'
+    | 'no_level_at_zero'
+    | 'out_of_range'
+    | 'password_common'
+    | 'password_pattern'
+    | 'password_personal'
+    | 'required'
+    | 'too_few'
+    | 'too_long'
+    | 'too_many'
+    | 'too_short'
+    | 'unknown_sponsor';
+  field: string;
+};
+
+export type Grading = {
+  /** Required with redo. */
+  comment?: string;
+  grade?: number;
+  /** The revision that the grader read. */
+  revision: number;
+  status: 'graded' | 'redo';
+};
+
+export type Home = {
+  /** The latest few. */
+  certificates: Certificate[];
+  /** The unfinished course last worked on, or else a first one to start. Absent when none is left. */
+  currentCourse?: CurrentCourse;
+  standing: Standing;
+};
+
+export type Lesson = {
+  /** What I handed in. */
+  assignment?: Assignment;
+  /** Markdown. */
+  body?: string;
+  completed: boolean;
+  course: CourseSummary;
+  courseId: string;
+  hasAssignment?: boolean;
+  hasQuiz?: boolean;
+  id: string;
+  /** What the assignment asks for. */
+  instructions?: string;
+  locked: boolean;
+  /** Absent when the lesson is completed or locked. */
+  missing?: 'mark_done' | 'quiz' | 'assignment' | 'grade' | 'redo';
+  /** The lesson that follows, or after the last, one left unfinished. */
+  nextLesson?: LessonSummary;
+  /** From 1, among the published lessons. */
+  order: number;
+  quiz?: Quiz;
+  title: string;
+  videoUrl?: string;
+};
+
+export type LessonEdit = {
+  /** Markdown. */
+  body?: string;
+  /** With instructions, the lesson has an assignment. */
+  instructions?: string;
+  /** With questions, the lesson has a quiz. */
+  questions?: QuestionDraft[];
+  title: string;
+  /** The version that the editor started from. */
+  version: number;
+  videoKey?: string;
+};
+
+export type LessonSummary = {
+  completed: boolean;
+  hasAssignment: boolean;
+  hasQuiz: boolean;
+  hasVideo: boolean;
+  id: string;
+  locked: boolean;
+  /** From 1, among the published lessons. */
+  order: number;
+  title: string;
+};
+
+export type Level = {
+  id: string;
+  minPoints: number;
+  name: string;
+};
+
+export type LevelList = {
+  items: Level[];
+};
+
+export type Me = {
+  avatarUrl?: string;
+  bio: string;
+  createdAt: string;
+  displayName: string;
+  email: string;
+  id: string;
+  isOwner: boolean;
+  language: 'fr' | 'en' | 'de' | 'it' | 'ar';
+  points: number;
+  /** The reason for a rejection or a suspension. */
+  rejectReason?: string;
+  role: 'member' | 'staff';
+  sponsorCode: string;
+  sponsorId?: string;
+  sponsorName?: string;
+  status: 'pending' | 'approved' | 'rejected' | 'suspended';
+};
+
+export type NewCourse = {
+  coverKey?: string;
+  description?: string;
+  id: string;
+  title: string;
+};
+
+export type NewLesson = {
+  /** Markdown. */
+  body?: string;
+  id: string;
+  /** With instructions, the lesson has an assignment. */
+  instructions?: string;
+  /** With questions, the lesson has a quiz. */
+  questions?: QuestionDraft[];
+  title: string;
+  videoKey?: string;
+};
+
+export type Notification = {
+  actorName?: string;
+  createdAt: string;
+  id: string;
+  outcome?: 'approved' | 'rejected' | 'graded' | 'redo';
+  read: boolean;
+  subject?: string;
+  targetId: string;
+  type: 'approval' | 'grade' | 'certificate' | 'signup' | 'submission';
+};
+
+export type Ordering = {
+  /** These swap places to stand in this order. Any left out stay where they are. */
+  ids: string[];
+};
+
+export type OwnReview = {
+  createdAt: string;
+  edited: boolean;
+  id: string;
+  stars: number;
+  text: string;
+};
+
+export type PageApplicant = {
+  items: Applicant[];
+  nextCursor?: string;
+};
+
+export type PageCertificate = {
+  items: Certificate[];
+  nextCursor?: string;
+};
+
+export type PageCourseSummary = {
+  items: CourseSummary[];
+  nextCursor?: string;
+};
+
+export type PageNotification = {
+  items: Notification[];
+  nextCursor?: string;
+};
+
+export type PageReview = {
+  items: Review[];
+  nextCursor?: string;
+};
+
+export type PageStaffCourseSummary = {
+  items: StaffCourseSummary[];
+  nextCursor?: string;
+};
+
+export type PageSubmission = {
+  items: Submission[];
+  nextCursor?: string;
+};
+
+export type ProfileInput = {
+  /** The key of an upload. An empty one removes the avatar. */
+  avatarKey?: string;
+  bio?: string;
+  displayName?: string;
+  language?: 'fr' | 'en' | 'de' | 'it' | 'ar';
+};
+
+export type QuestionDraft = {
+  correctIndex: number;
+  options: string[];
+  prompt: string;
+};
+
+export type Quiz = {
+  attemptCount: number;
+  bestScore: number;
+  /** Percent. */
+  passMark: number;
+  /** Whether any of my attempts passed. */
+  passed: boolean;
+  questions: QuizQuestion[];
+  /** Goes back with the answers. */
+  version: number;
+};
+
+export type QuizAnswers = {
+  /** The index of the chosen option, for each question in order. */
+  answers: number[];
+  /** New for each attempt, the same when sending it again. */
+  id: string;
+  version: number;
+};
+
+export type QuizQuestion = {
+  id: string;
+  options: string[];
+  prompt: string;
+};
+
+export type QuizResult = {
+  /** Only when this attempt passed. */
+  correctIndexes?: number[];
+  /** The lesson after this attempt. */
+  lesson: Lesson;
+  passed: boolean;
+  /** Percent, rounded down. */
+  score: number;
+};
+
+export type RefreshInput = {
+  refreshToken?: string;
+  useCookie?: boolean;
+};
+
+export type RejectionInput = {
+  reason: string;
+};
+
+export type Removal = {
+  /** False when it held no progress and was erased. */
+  archived: boolean;
+};
+
+export type Review = {
+  author: CourseMember;
+  createdAt: string;
+  edited: boolean;
+  id: string;
+  mine: boolean;
+  stars: number;
+  text: string;
+};
+
+export type ReviewDraft = {
+  /** An existing review keeps its own id. */
+  id: string;
+  stars: number;
+  text?: string;
+};
+
+export type SetUpInput = {
+  displayName: string;
+  email: string;
+  language: 'fr' | 'en' | 'de' | 'it' | 'ar';
+  password: string;
+  teamName: string;
+  /** An IANA name, such as Europe/Paris. */
+  timeZone: string;
+  /** The fragment of the set-up link. */
+  token: string;
+  /** Keep the refresh token in a cookie, as a browser should. */
+  useCookie?: boolean;
+};
+
+export type SignInInput = {
+  email: string;
+  password: string;
+  /** Keep the refresh token in a cookie, as a browser should. */
+  useCookie?: boolean;
+};
+
+export type SignOutInput = {
+  refreshToken?: string;
+  useCookie?: boolean;
+};
+
+export type SignUpInput = {
+  /** Must be true. */
+  acceptRules: boolean;
+  displayName: string;
+  email: string;
+  language: 'fr' | 'en' | 'de' | 'it' | 'ar';
+  password: string;
+  sponsorCode?: string;
+  /** Keep the refresh token in a cookie, as a browser should. */
+  useCookie?: boolean;
+};
+
+export type Sponsor = {
+  displayName: string;
+};
+
+export type StaffCourse = {
+  certificateCount: number;
+  coverKey?: string;
+  /** A thumbnail, except in a course's own page. */
+  coverUrl?: string;
+  description: string;
+  id: string;
+  /** Drafts included. */
+  lessonCount: number;
+  lessons: StaffLessonSummary[];
+  /** Sorts the courses. It can have gaps. */
+  order: number;
+  published: boolean;
+  rating?: number;
+  reviewCount: number;
+  startedCount: number;
+  state: 'draft' | 'published' | 'archived';
+  title: string;
+  version: number;
+};
+
+export type StaffCourseSummary = {
+  certificateCount: number;
+  /** A thumbnail, except in a course's own page. */
+  coverUrl?: string;
+  id: string;
+  /** Drafts included. */
+  lessonCount: number;
+  /** Sorts the courses. It can have gaps. */
+  order: number;
+  published: boolean;
+  rating?: number;
+  reviewCount: number;
+  startedCount: number;
+  state: 'draft' | 'published' | 'archived';
+  title: string;
+};
+
+export type StaffLesson = {
+  /** Markdown. */
+  body?: string;
+  courseId: string;
+  id: string;
+  /** With instructions, the lesson has an assignment. */
+  instructions?: string;
+  published: boolean;
+  /** With questions, the lesson has a quiz. */
+  questions?: QuestionDraft[];
+  state: 'draft' | 'published' | 'archived';
+  title: string;
+  version: number;
+  videoKey?: string;
+  videoUrl?: string;
+};
+
+export type StaffLessonSummary = {
+  hasAssignment: boolean;
+  hasQuiz: boolean;
+  hasVideo: boolean;
+  id: string;
+  published: boolean;
+  state: 'draft' | 'published' | 'archived';
+  title: string;
+};
+
+export type Standing = {
+  level: Level;
+  nextLevel?: Level;
+  points: number;
+};
+
+export type Submission = {
+  author: CourseMember;
+  comment?: string;
+  courseId: string;
+  courseTitle: string;
+  grade?: number;
+  id: string;
+  imageKeys: string[];
+  images: AssignmentImage[];
+  instructions: string;
+  lessonId: string;
+  lessonTitle: string;
+  /** While it waits again: why it was sent back. */
+  previousComment?: string;
+  /** How many times it was handed in. */
+  revision: number;
+  status: 'submitted' | 'graded' | 'redo';
+  submittedAt: string;
+  text: string;
+  updatedAt: string;
+};
+
+export type Team = {
+  name: string;
+  /** False until the owner has used the set-up link. */
+  ready: boolean;
+  timeZone: string;
+};
+
+export type TeamTexts = {
+  contact: string;
+  privacy: string;
+  rules: string;
+};
+
+export type Tokens = {
+  accessToken: string;
+  profileId: string;
+  /** Absent with useCookie. */
+  refreshToken?: string;
+};
+
+export type Upload = {
+  key: string;
+  url: string;
+};
+
+export type UploadInput = {
+  /** JPEG, PNG, WebP or GIF for a picture; MP4 or QuickTime for a video. */
+  contentType: string;
+  purpose: 'avatar' | 'cover' | 'assignment' | 'video';
+  /** In bytes: at most 10 MiB for a picture and 4 GiB for a video. */
+  size: number;
+};
+
+export type ErrorCode = ApiErrorBody['code'];
+
+export type FieldErrorCode = FieldError['code'];
+
+export interface Operations {
+  /** Approve one applicant */
+  approveMember: {
+    input: {
+      id: string;
+    };
+    output: void;
+  };
+  /** Approve those of a list who are still applicants */
+  approveMembers: {
+    input: {
+      body: ApprovalInput;
+    };
+    output: void;
+  };
+  /** Mark a lesson done, or learn what it still needs */
+  completeLesson: {
+    input: {
+      id: string;
+    };
+    output: Lesson;
+  };
+  /** Create a draft course */
+  createCourse: {
+    input: {
+      body: NewCourse;
+    };
+    output: StaffCourse;
+  };
+  /** Add a draft lesson at the end of a course */
+  createLesson: {
+    input: {
+      id: string;
+      body: NewLesson;
+    };
+    output: StaffLesson;
+  };
+  /** Delete my review */
+  deleteReview: {
+    input: {
+      id: string;
+    };
+    output: void;
+  };
+  /** Count what waits for me */
+  getBadges: {
+    input: Record<string, never>;
+    output: Badges;
+  };
+  /** Read my certificate for a course */
+  getCertificate: {
+    input: {
+      id: string;
+    };
+    output: Certificate;
+  };
+  /** Read a course with its lessons */
+  getCourse: {
+    input: {
+      id: string;
+    };
+    output: Course;
+  };
+  /** Read my level, course in progress and latest certificates */
+  getHome: {
+    input: Record<string, never>;
+    output: Home;
+  };
+  /** Read a lesson with my work on it */
+  getLesson: {
+    input: {
+      id: string;
+    };
+    output: Lesson;
+  };
+  /** Get my profile and status */
+  getMe: {
+    input: Record<string, never>;
+    output: Me;
+  };
+  /** Find out whose sponsor code this is */
+  getSponsor: {
+    input: {
+      code: string;
+    };
+    output: Sponsor;
+  };
+  /** Read a course with all its lessons */
+  getStaffCourse: {
+    input: {
+      id: string;
+    };
+    output: StaffCourse;
+  };
+  /** Read a lesson with its right answers */
+  getStaffLesson: {
+    input: {
+      id: string;
+    };
+    output: StaffLesson;
+  };
+  /** Read one member's assignment */
+  getSubmission: {
+    input: {
+      id: string;
+    };
+    output: Submission;
+  };
+  /** Get the team's name and time zone */
+  getTeam: {
+    input: Record<string, never>;
+    output: Team;
+  };
+  /** Get the rules, the privacy text and the contact */
+  getTeamTexts: {
+    input: {
+      language: 'fr' | 'en' | 'de' | 'it' | 'ar';
+    };
+    output: TeamTexts;
+  };
+  /** Accept an assignment or send it back */
+  gradeSubmission: {
+    input: {
+      id: string;
+      body: Grading;
+    };
+    output: Submission;
+  };
+  /** List who waits or was rejected, oldest first */
+  listApplicants: {
+    input: {
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+      status?: 'pending' | 'rejected';
+    };
+    output: PageApplicant;
+  };
+  /** List my certificates, newest first */
+  listCertificates: {
+    input: {
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+    };
+    output: PageCertificate;
+  };
+  /** List published courses with my progress */
+  listCourses: {
+    input: {
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+    };
+    output: PageCourseSummary;
+  };
+  /** List the levels, lowest first */
+  listLevels: {
+    input: Record<string, never>;
+    output: LevelList;
+  };
+  /** List my notifications, newest first */
+  listNotifications: {
+    input: {
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+    };
+    output: PageNotification;
+  };
+  /** List a course's reviews, newest first */
+  listReviews: {
+    input: {
+      id: string;
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+    };
+    output: PageReview;
+  };
+  /** List all courses, drafts and archived ones too */
+  listStaffCourses: {
+    input: {
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+    };
+    output: PageStaffCourseSummary;
+  };
+  /** List the work that waits for a grade, oldest first */
+  listSubmissions: {
+    input: {
+      /** The nextCursor of the page before. */
+      cursor?: string;
+      limit?: number;
+    };
+    output: PageSubmission;
+  };
+  /** Get a link to upload one file */
+  presignUpload: {
+    input: {
+      body: UploadInput;
+    };
+    output: Upload;
+  };
+  /** Show a course to members */
+  publishCourse: {
+    input: {
+      id: string;
+    };
+    output: StaffCourse;
+  };
+  /** Show a lesson to members */
+  publishLesson: {
+    input: {
+      id: string;
+    };
+    output: StaffLesson;
+  };
+  /** Mark all my notifications as read */
+  readAllNotifications: {
+    input: Record<string, never>;
+    output: void;
+  };
+  /** Mark a notification as read */
+  readNotification: {
+    input: {
+      id: string;
+    };
+    output: void;
+  };
+  /** Trade a refresh token for new tokens */
+  refresh: {
+    input: {
+      body: RefreshInput;
+    };
+    output: Tokens;
+  };
+  /** Reject an applicant, with a reason */
+  rejectMember: {
+    input: {
+      id: string;
+      body: RejectionInput;
+    };
+    output: void;
+  };
+  /** Erase a course, or archive it when it holds progress */
+  removeCourse: {
+    input: {
+      id: string;
+    };
+    output: Removal;
+  };
+  /** Erase a lesson, or archive it when it holds progress */
+  removeLesson: {
+    input: {
+      id: string;
+    };
+    output: Removal;
+  };
+  /** Reorder courses */
+  reorderCourses: {
+    input: {
+      body: Ordering;
+    };
+    output: void;
+  };
+  /** Reorder a course's lessons */
+  reorderLessons: {
+    input: {
+      id: string;
+      body: Ordering;
+    };
+    output: void;
+  };
+  /** Bring an archived course back as a draft */
+  restoreCourse: {
+    input: {
+      id: string;
+    };
+    output: StaffCourse;
+  };
+  /** Bring an archived lesson back as a draft */
+  restoreLesson: {
+    input: {
+      id: string;
+    };
+    output: StaffLesson;
+  };
+  /** Replace the list of levels */
+  saveLevels: {
+    input: {
+      body: LevelList;
+    };
+    output: LevelList;
+  };
+  /** Write or edit my review */
+  saveReview: {
+    input: {
+      id: string;
+      body: ReviewDraft;
+    };
+    output: OwnReview;
+  };
+  /** Create the team and its owner */
+  setUp: {
+    input: {
+      body: SetUpInput;
+    };
+    output: Tokens;
+  };
+  /** Sign in */
+  signIn: {
+    input: {
+      body: SignInInput;
+    };
+    output: Tokens;
+  };
+  /** End this device's sign-in */
+  signOut: {
+    input: {
+      body: SignOutInput;
+    };
+    output: void;
+  };
+  /** Ask to join the team */
+  signUp: {
+    input: {
+      body: SignUpInput;
+    };
+    output: Tokens;
+  };
+  /** Make a lesson's course my course in progress */
+  startLesson: {
+    input: {
+      id: string;
+    };
+    output: void;
+  };
+  /** Hand in a lesson's assignment */
+  submitAssignment: {
+    input: {
+      id: string;
+      body: AssignmentAnswer;
+    };
+    output: Lesson;
+  };
+  /** Answer a lesson's quiz */
+  submitQuiz: {
+    input: {
+      id: string;
+      body: QuizAnswers;
+    };
+    output: QuizResult;
+  };
+  /** Turn a course back into a draft */
+  unpublishCourse: {
+    input: {
+      id: string;
+    };
+    output: StaffCourse;
+  };
+  /** Turn a lesson back into a draft */
+  unpublishLesson: {
+    input: {
+      id: string;
+    };
+    output: StaffLesson;
+  };
+  /** Save a course */
+  updateCourse: {
+    input: {
+      id: string;
+      body: CourseEdit;
+    };
+    output: StaffCourse;
+  };
+  /** Save a lesson with its video, quiz and assignment */
+  updateLesson: {
+    input: {
+      id: string;
+      body: LessonEdit;
+    };
+    output: StaffLesson;
+  };
+  /** Change my profile */
+  updateMe: {
+    input: {
+      body: ProfileInput;
+    };
+    output: Me;
+  };
+  /** Check a certificate's serial */
+  verifyCertificate: {
+    input: {
+      /** Case, spaces and dashes don't matter. */
+      serial: string;
+    };
+    output: CertificateFacts;
+  };
+}
