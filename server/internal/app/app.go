@@ -15,6 +15,8 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"ttc/internal/feature/auth"
+	"ttc/internal/feature/course"
+	"ttc/internal/feature/home"
 	"ttc/internal/feature/media"
 	"ttc/internal/feature/member"
 	"ttc/internal/feature/notification"
@@ -59,6 +61,7 @@ type App struct {
 	Points        *points.Service
 	Members       *member.Service
 	Auth          *auth.Service
+	Courses       *course.Service
 }
 
 // New wires the app. It touches neither database nor disk, so an empty Config is enough for the OpenAPI document.
@@ -70,6 +73,10 @@ func New(c Config) *App {
 	a.Points = points.New(c.Pool, c.Clock)
 	a.Members = member.New(c.Pool, c.Clock, a.Media, a.Notifications)
 	a.Auth = auth.New(c.Pool, c.Clock, c.Secret, c.PublicURL, a.Settings, a.Members)
+	a.Courses = course.New(course.Deps{
+		Pool: c.Pool, Clock: c.Clock, PublicURL: c.PublicURL,
+		Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications,
+	})
 
 	mux := api.NewMux(c.Log, strings.HasPrefix(c.PublicURL, "https:"))
 	router := api.NewRouter(mux, a.Auth.Authenticate)
@@ -79,6 +86,8 @@ func New(c Config) *App {
 	a.Points.Register(router)
 	a.Members.Register(router)
 	a.Auth.Register(router)
+	a.Courses.Register(router)
+	home.New(home.Deps{Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications}).Register(router)
 	a.addPages(mux)
 
 	a.Handler, a.OpenAPI = mux, router.OpenAPI()

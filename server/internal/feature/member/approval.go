@@ -120,3 +120,9 @@ func (s *Service) announce(ctx context.Context, tx pgx.Tx, staffID uuid.UUID, ou
 	}
 	return nil
 }
+
+// CountPending is the length of the approval queue.
+func (s *Service) CountPending(ctx context.Context) (int, error) {
+	count, err := s.queries.CountPending(ctx)
+	return int(count), err
+}

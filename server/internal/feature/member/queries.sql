@@ -54,3 +54,6 @@ SELECT status FROM profiles WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: Reject :exec
 UPDATE profiles SET status = 'rejected', status_reason = @reason WHERE id = @id;
+
+-- name: CountPending :one
+SELECT count(*) FROM profiles WHERE status = 'pending';

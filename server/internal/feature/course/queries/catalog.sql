@@ -1,0 +1,47 @@
+-- name: ListCourses :many
+SELECT c.id, c.title, c.cover_key, c.position, c.review_count, c.review_stars,
+  counts.lessons::int AS lesson_count, counts.completed::int AS completed_count,
+  (c.id IN (SELECT e.course_id FROM enrollments e WHERE e.profile_id = @profile_id))::boolean AS started,
+  (c.id IN (SELECT t.course_id FROM certificates t WHERE t.profile_id = @profile_id))::boolean AS has_certificate
+FROM courses c
+JOIN (
+  SELECT l.course_id, count(*) AS lessons,
+    count(*) FILTER (WHERE l.id IN (SELECT p.lesson_id FROM lesson_progress p WHERE p.profile_id = @profile_id)) AS completed
+  FROM lessons l WHERE l.state = 'published' GROUP BY l.course_id
+) counts ON counts.course_id = c.id
+WHERE c.state = 'published' AND (c.position, c.id) > (@after_position::bigint, @after_id::uuid)
+ORDER BY c.position, c.id
+LIMIT @fetch_rows;
+
+-- name: GetCourse :one
+SELECT c.id, c.title, c.description, c.cover_key, c.review_count, c.review_stars,
+  outline.ids::uuid[] AS lesson_ids, outline.titles::text[] AS lesson_titles,
+  outline.videos::boolean[] AS lesson_videos, outline.quizzes::boolean[] AS lesson_quizzes,
+  outline.assignments::boolean[] AS lesson_assignments, outline.completed::boolean[] AS lesson_completed,
+  EXISTS (SELECT FROM enrollments e WHERE e.profile_id = @profile_id AND e.course_id = c.id) AS started,
+  r.id AS review_id, r.stars AS own_stars, r.text AS own_text, r.edited AS review_edited, r.created_at AS reviewed_at,
+  EXISTS (SELECT FROM certificates t WHERE t.profile_id = @profile_id AND t.course_id = c.id) AS has_certificate
+FROM courses c
+CROSS JOIN (
+  SELECT array_agg(o.id) AS ids, array_agg(o.title) AS titles, array_agg(o.has_video) AS videos,
+    array_agg(o.has_quiz) AS quizzes, array_agg(o.has_assignment) AS assignments, array_agg(o.completed) AS completed
+  FROM (
+    SELECT l.id, l.title, l.video_key <> '' AS has_video, l.has_quiz, l.has_assignment,
+      l.id IN (SELECT p.lesson_id FROM lesson_progress p WHERE p.profile_id = @profile_id) AS completed
+    FROM lessons l WHERE l.course_id = @id AND l.state = 'published' ORDER BY l.position, l.id
+  ) o
+) outline
+LEFT JOIN reviews r ON r.profile_id = @profile_id AND r.course_id = c.id
+WHERE c.id = @id AND c.state = 'published';
+
+-- name: FindCurrentCourse :one
+SELECT c.id
+FROM courses c
+LEFT JOIN enrollments e ON e.profile_id = @profile_id AND e.course_id = c.id
+WHERE c.state = 'published' AND EXISTS (
+  SELECT FROM lessons l
+  WHERE l.course_id = c.id AND l.state = 'published'
+    AND l.id NOT IN (SELECT p.lesson_id FROM lesson_progress p WHERE p.profile_id = @profile_id)
+)
+ORDER BY e.active_at DESC NULLS LAST, c.position, c.id
+LIMIT 1;

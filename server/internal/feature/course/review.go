@@ -1,0 +1,93 @@
+package course
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"ttc/internal/feature/course/store"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
+	"ttc/internal/platform/fault"
+	"ttc/internal/platform/page"
+)
+
+// OwnReview is a review without its author.
+type OwnReview struct {
+	ID        uuid.UUID `json:"id" format:"uuid"`
+	Stars     int32     `json:"stars"`
+	Text      string    `json:"text"`
+	Edited    bool      `json:"edited"`
+	CreatedAt time.Time `json:"createdAt"`
+}
+
+// Review is a review in a course's list.
+type Review struct {
+	OwnReview
+	Author CourseMember `json:"author"`
+	Mine   bool         `json:"mine"`
+}
+
+// ReviewDraft is a review as its author sends it.
+type ReviewDraft struct {
+	ID    uuid.UUID `json:"id" format:"uuid" doc:"An existing review keeps its own id."`
+	Stars int32     `json:"stars" minimum:"1" maximum:"5"`
+	Text  string    `json:"text,omitzero" maxLength:"1000"`
+}
+
+type reviewsRequest struct {
+	api.ByID
+	page.Request
+}
+
+func ownReviewOf(row store.Review) OwnReview {
+	return OwnReview{ID: row.ID, Stars: row.Stars, Text: row.Text, Edited: row.Edited, CreatedAt: row.CreatedAt}
+}
+
+func (s *Service) listReviews(ctx context.Context, caller api.Caller, in *reviewsRequest) (page.Page[Review], error) {
+	before, err := in.Before()
+	if err != nil {
+		return page.Page[Review]{}, err
+	}
+	visible, err := s.queries.IsCoursePublished(ctx, in.ID)
+	if err != nil {
+		return page.Page[Review]{}, err
+	}
+	if !visible {
+		return page.Page[Review]{}, fault.NotFound
+	}
+	rows, err := s.queries.ListReviews(ctx, store.ListReviewsParams{
+		CourseID: in.ID, BeforeTime: before.Time(), BeforeID: before.ID, FetchRows: in.Fetch(),
+	})
+	return page.Of(in.Request, rows, func(row store.ListReviewsRow) (Review, page.Key) {
+		author := CourseMember{row.Review.ProfileID, row.DisplayName, s.deps.Media.ThumbnailURL(row.AvatarKey)}
+		return Review{ownReviewOf(row.Review), author, author.ID == caller.ProfileID}, page.At(row.Review.CreatedAt, row.Review.ID)
+	}), err
+}
+
+func (s *Service) saveReview(ctx context.Context, caller api.Caller, in *api.BodyByID[ReviewDraft]) (OwnReview, error) {
+	return db.InTx(ctx, s.deps.Pool, func(tx pgx.Tx) (OwnReview, error) {
+		q := store.New(tx)
+		if _, err := q.ShareCourse(ctx, in.ID); err != nil {
+			return OwnReview{}, err
+		}
+		_, err := q.LockEnrollment(ctx, store.LockEnrollmentParams{ProfileID: caller.ProfileID, CourseID: in.ID})
+		if errors.Is(err, pgx.ErrNoRows) {
+			err = errCourseNotStarted
+		}
+		if err != nil {
+			return OwnReview{}, err
+		}
+		row, err := q.SaveReview(ctx, store.SaveReviewParams{
+			ID: in.Body.ID, CourseID: in.ID, ProfileID: caller.ProfileID, Stars: in.Body.Stars, Text: in.Body.Text, Now: s.deps.Clock.Now(),
+		})
+		return ownReviewOf(row), refuseTakenID(err, "reviews_pkey")
+	})
+}
+
+func (s *Service) deleteReview(ctx context.Context, caller api.Caller, in *api.ByID) error {
+	return s.queries.DeleteReview(ctx, store.DeleteReviewParams{ProfileID: caller.ProfileID, CourseID: in.ID})
+}
