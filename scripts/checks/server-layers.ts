@@ -5,7 +5,7 @@ import { Failure, run } from '../lib/run.ts';
 const LAYERS = [
   ['migrations', 'internal/platform'],
   ...[
-    ['access', 'member', 'media', 'notification', 'points'],
+    ['access', 'member', 'media', 'notification', 'points', 'settings'],
     ['auth', 'course', 'feed', 'chat', 'calendar', 'board', 'task', 'goal', 'contact'],
     ['team', 'moderation', 'home', 'account'],
   ].map((tier) => tier.map((feature) => `internal/feature/${feature}`)),

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -57,15 +57,14 @@ export async function startServer(flags: string[], { cwd, env, onLine }: Options
 
 /** A server of an empty team, on a free port and a folder that goes when it stops. */
 export async function startScratchServer(flags: string[] = []): Promise<Server & { dataDir: string }> {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'ttc-'));
-  const discard = () => rm(dataDir, { recursive: true, force: true });
+  const dataDir = mkdtempSync(path.join(tmpdir(), 'ttc-'));
+  function discard() {
+    process.off('exit', discard);
+    rmSync(dataDir, { recursive: true, force: true, maxRetries: 5 });
+  }
+  process.on('exit', discard);
   // A developer's own settings could point at a real team's database.
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !name.startsWith('TTC_')));
-  try {
-    const server = await startServer(['--port', '0', '--data', dataDir, ...flags], { env });
-    return { ...server, dataDir, stop: () => server.stop().then(discard) };
-  } catch (error) {
-    await discard();
-    throw error;
-  }
+  const server = await startServer(['--port', '0', '--data', dataDir, ...flags], { env });
+  return { ...server, dataDir, stop: () => server.stop().then(discard) };
 }

@@ -1,4 +1,4 @@
-import { globSync } from 'node:fs';
+import { globSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 import { serverToolsDir } from '../lib/environment.ts';
 import { toolsDir } from '../lib/paths.ts';
@@ -26,7 +26,10 @@ export function findPostgres(): string | undefined {
   ]);
   return [which('postgres') ?? [], offPath]
     .flat()
-    .map((program) => ({ folder: path.dirname(program), major: Number(/\d+/.exec(probe(program, ['--version']))) }))
+    .map((program) => ({
+      folder: path.dirname(realpathSync(program)),
+      major: Number(/\d+/.exec(probe(program, ['--version']))),
+    }))
     .filter(({ major }) => major >= OLDEST_POSTGRES)
     .sort((a, b) => b.major - a.major)[0]?.folder;
 }
