@@ -15,6 +15,7 @@ import (
 	"time"
 
 	"ttc/internal/app"
+	"ttc/internal/demo"
 	"ttc/internal/platform/blob"
 	"ttc/internal/platform/clock"
 	"ttc/internal/platform/datadir"
@@ -92,6 +93,12 @@ func (c *serveCommand) run(ctx context.Context) error {
 	defer config.Pool.Close()
 	if err := db.Migrate(ctx, config.Pool, migrations.Files); err != nil {
 		return err
+	}
+	if c.Demo {
+		if err := demo.Seed(ctx, config); err != nil {
+			return err
+		}
+		fmt.Printf("Demo accounts: %s. Password: %s\n", demo.Accounts, demo.Password)
 	}
 	server := app.New(config)
 	if err := announce(ctx, server, dir); err != nil {
