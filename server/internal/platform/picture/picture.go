@@ -5,10 +5,11 @@ import (
 	"bytes"
 	"errors"
 	"image"
-	"image/color"
+	"image/draw"
 	_ "image/gif" // registers the format
 	"image/jpeg"
 	_ "image/png" // registers the format
+	"math"
 	"slices"
 
 	"github.com/kovidgoyal/imaging"
@@ -49,7 +50,10 @@ func Clean(data []byte) (Picture, error) {
 	if err != nil || decoded.Bounds().Empty() {
 		return Picture{}, ErrUnreadable
 	}
-	full := imaging.PasteOntoBackground(imaging.AsNRGBA(fit(decoded, fullSide)), color.White)
+	if format == "webp" {
+		widenRange(decoded)
+	}
+	full := fit(onWhite(decoded), fullSide)
 	if turn, ok := turns[orientation(data)]; ok {
 		full = turn(full)
 	}
@@ -59,6 +63,37 @@ func Clean(data []byte) (Picture, error) {
 	}
 	cleaned.Thumbnail, err = encode(fit(full, thumbnailSide))
 	return cleaned, err
+}
+
+// onWhite uses the standard library, because imaging reads a lossy WebP with transparency as empty.
+func onWhite(source image.Image) image.Image {
+	switch source.(type) {
+	case *image.YCbCr, *image.Gray:
+		return source
+	}
+	flat := image.NewRGBA(image.Rectangle{Max: source.Bounds().Size()})
+	draw.Draw(flat, flat.Rect, image.White, image.Point{}, draw.Src)
+	draw.Draw(flat, flat.Rect, source, source.Bounds().Min, draw.Over)
+	return flat
+}
+
+// widenRange corrects a lossy WebP, whose values run from 16 to 235 or 240. Go reads them as 0 to 255, which looks faded.
+func widenRange(source image.Image) {
+	if transparent, ok := source.(*image.NYCbCrA); ok {
+		source = &transparent.YCbCr
+	}
+	planes, ok := source.(*image.YCbCr)
+	if !ok {
+		return
+	}
+	stretch := func(plane []byte, oldZero, newZero, span float64) {
+		for i, value := range plane {
+			plane[i] = byte(min(max(math.Round((float64(value)-oldZero)*255/span+newZero), 0), 255))
+		}
+	}
+	stretch(planes.Y, 16, 0, 219)
+	stretch(planes.Cb, 128, 128, 224)
+	stretch(planes.Cr, 128, 128, 224)
 }
 
 // turns undoes each EXIF orientation.
