@@ -35,10 +35,12 @@ var (
 	hashing = semaphore.NewWeighted(int64(min(max(runtime.GOMAXPROCS(0)/2, 1), 4)))
 )
 
-// commonWords adds to zxcvbn, which knows English words and keyboards alone.
-//
-//go:embed common-words.txt
-var commonWords string
+var (
+	//go:embed common-words.txt
+	commonWordsFile string
+	// commonWords adds to zxcvbn, which knows English words and keyboards alone. A line is one word or phrase.
+	commonWords = strings.Split(inASCII(commonWordsFile+strings.ReplaceAll(commonWordsFile, " ", "")), "\n")
+)
 
 // hashNewPassword refuses an easily guessed password with the reason.
 func hashNewPassword(ctx context.Context, password string, personal ...string) (string, error) {
@@ -73,9 +75,12 @@ func weaknessOf(password string, personal ...string) fault.FieldCode {
 		words := strings.FieldsFunc(detail, func(r rune) bool { return !unicode.IsLetter(r) })
 		ownWords = slices.Concat(ownWords, []string{detail, strings.Join(words, "")}, words)
 	}
-	characters := []rune(text.WesternDigits(password))
-	judged := string(characters[:min(len(characters), judgedCharacters)])
-	result := zxcvbn.PasswordStrength(judged, slices.Concat(ownWords, strings.Fields(commonWords)))
+	for i, word := range ownWords {
+		ownWords[i] = inASCII(word)
+	}
+	judged := inASCII(password)
+	judged = judged[:min(len(judged), judgedCharacters)]
+	result := zxcvbn.PasswordStrength(judged, slices.Concat(ownWords, commonWords))
 	if result.Score >= minScore {
 		return ""
 	}
@@ -89,4 +94,15 @@ func weaknessOf(password string, personal ...string) fault.FieldCode {
 		}
 	}
 	return weakness
+}
+
+// inASCII gives each other character a Latin letter to stand for it. zxcvbn counts bytes,
+// and would take one Arabic letter typed ten times for a strong password.
+func inASCII(s string) string {
+	return strings.Map(func(r rune) rune {
+		if r > unicode.MaxASCII {
+			return 'a' + unicode.ToLower(r)%26
+		}
+		return r
+	}, text.WesternDigits(s))
 }
