@@ -6,6 +6,7 @@ import (
 	"math"
 	"net/http"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
@@ -89,11 +90,11 @@ func RateLimited(wait time.Duration) *Error {
 }
 
 func (e *Error) Error() string {
-	message := string(e.Code)
+	parts := []string{string(e.Code)}
 	for _, field := range e.Fields {
-		message += " " + field.Field + ":" + string(field.Code)
+		parts = append(parts, field.Field+":"+string(field.Code))
 	}
-	return message
+	return strings.Join(parts, " ")
 }
 
 // GetStatus implements huma.StatusError.
