@@ -39,6 +39,7 @@ func TestLastTwoObstaclesFallingAtOnceIssueTheCertificate(t *testing.T) {
 		},
 		"a completion and a removal": func(tm team) race {
 			_, l := tm.publish(plain(2)...)
+			tm.me.Post(at("/lessons/%s/start", l[0]), nil).OK()
 			return race{
 				func() *apptest.Response { return tm.me.markDone(l[0]) },
 				func() *apptest.Response { return tm.staff.Delete(at("/staff/lessons/%s", l[1])) },
@@ -46,6 +47,7 @@ func TestLastTwoObstaclesFallingAtOnceIssueTheCertificate(t *testing.T) {
 		},
 		"a pass and a dropped assignment": func(tm team) race {
 			_, l := tm.publish(quizAndHomework())
+			tm.me.Post(at("/lessons/%s/start", l[0]), nil).OK()
 			answers := tm.me.answers(l[0], 1)
 			return race{
 				func() *apptest.Response { return tm.me.Post(at("/lessons/%s/quiz", l[0]), answers) },
