@@ -1,5 +1,6 @@
 // The way into every npm script. It runs on Node 20 with nothing installed, finds or fetches the Node
 // that the project needs, and hands over to a TypeScript script: `node scripts/launch.js start --demo`.
+// package.json calls it with `exec`, or the signals that npm passes on would stop at the shell.
 import { spawn, spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { constants } from 'node:os';
@@ -50,10 +51,6 @@ function findNode() {
   process.exit(1);
 }
 
-if (process.platform === 'win32') {
-  console.error('The server runs on Linux and macOS. On Windows, run this command in WSL: wsl --install');
-  process.exit(1);
-}
 const [script, ...args] = process.argv.slice(2);
 const child = spawn(findNode(), [path.join(import.meta.dirname, `${script}.ts`), ...args], { stdio: 'inherit' });
 for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {

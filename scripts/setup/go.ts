@@ -51,11 +51,14 @@ export async function installSqlc() {
 }
 
 export async function installGolangciLint() {
-  const isPresent = () => probe('golangci-lint', ['version']).includes(` ${GOLANGCI_LINT} `);
+  const folder = path.join(toolsDir, 'golangci-lint');
+  // conda-forge's build doesn't know its own version.
+  const isPresent = () =>
+    globSync(`conda-meta/golangci-lint-${GOLANGCI_LINT}-*`, { cwd: folder }).length > 0 ||
+    probe('golangci-lint', ['version']).includes(` ${GOLANGCI_LINT} `);
   if (isPresent()) return;
   await step(`Installing golangci-lint ${GOLANGCI_LINT}`, async () => {
     if (which('micromamba')) {
-      const folder = path.join(toolsDir, 'golangci-lint');
       await installFromCondaForge(`golangci-lint=${GOLANGCI_LINT}`, folder).catch(reportFailure);
     }
     if (isPresent()) return;
