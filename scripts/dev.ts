@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { watch } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { metroEnvironment } from './builds/expo.ts';
 import { buildServer, serverSources } from './builds/server.ts';
@@ -56,5 +57,7 @@ await main(async () => {
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   adopt(metro).on('exit', (code) => process.exit(code ?? 1));
+  // The server prints the address, which should work by then.
+  while (!(await fetch(`http://localhost:${metroPort}/status`).catch(() => false))) await sleep(SETTLE_MS);
   await serveAndWatch([...flags, '--port', `${serverPort}`, '--public-url', `http://localhost:${port}`]);
 });

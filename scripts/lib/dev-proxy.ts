@@ -26,8 +26,8 @@ export async function startProxy({ port, serverPort, metroPort }: Record<'port' 
       return;
     }
     proxy.web(request, response, targetOf(request)).catch(() => {
-      if (!response.headersSent) response.writeHead(503, { Refresh: '1' });
-      response.end('Starting…');
+      if (!response.headersSent) response.writeHead(503);
+      response.end();
     });
   });
   front.on('upgrade', (request, socket, head) => {
