@@ -1,0 +1,65 @@
+import { serverUrl } from '@/platform/server';
+
+import { ApiError } from './errors';
+import { operations } from './operations.gen';
+import type { Operations } from './types.gen';
+
+export type OperationId = keyof Operations;
+export type Input<Id extends OperationId> = Operations[Id]['input'];
+export type Output<Id extends OperationId> = Operations[Id]['output'];
+
+const timeoutMs = 10_000;
+
+/** arktype is large, so it loads beside the first request instead of before the first paint. */
+export const loadValidators = () =>
+  import('./validate').catch(() => {
+    throw new ApiError({ code: 'unreachable' });
+  });
+
+function addressOf(template: string, params: Record<string, string | number | boolean | undefined>) {
+  const query = new URLSearchParams();
+  let path = template;
+  for (const [name, value] of Object.entries(params)) {
+    if (value === undefined) continue;
+    if (path.includes(`{${name}}`)) path = path.replace(`{${name}}`, encodeURIComponent(value));
+    else query.set(name, String(value));
+  }
+  const search = query.toString();
+  return serverUrl + path + (search && `?${search}`);
+}
+
+async function exchange(url: string, init: RequestInit) {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, { ...init, signal: timeout.signal });
+    return { response, text: await response.text() };
+  } catch {
+    throw new ApiError({ code: 'unreachable' });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** One request, with no thought of signing in. */
+export async function send<Id extends OperationId>(id: Id, input: Input<Id>, accessToken?: string): Promise<Output<Id>> {
+  const operation: { method: string; path: string; output?: string } = operations[id];
+  const { body, ...params } = input as { body?: unknown };
+  const headers: Record<string, string> = { Accept: 'application/json' };
+  if (body) headers['Content-Type'] = 'application/json';
+  if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
+
+  const [{ response, text }, { matchesSchema }] = await Promise.all([
+    exchange(addressOf(operation.path, params), { method: operation.method, headers, body: JSON.stringify(body) }),
+    loadValidators(),
+  ]);
+  if (!response.ok) throw ApiError.fromReply(response.status, text);
+  if (!operation.output) return undefined;
+  try {
+    const data: unknown = JSON.parse(text);
+    if (matchesSchema(operation.output, data)) return data as Output<Id>;
+  } catch {
+    // Not JSON, such as a hotel network's sign-in page.
+  }
+  throw new ApiError({ code: 'bad_reply' });
+}

@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { fitPhoto, type LocalFile, photoQuality, type Transfer } from './local-file';
+
+// Not the cache folder, which the system may empty while a draft still needs its pictures.
+const draftFolder = () => new Directory(Paths.document, 'draft-photos');
+
+/** Lets the person choose photos, and gives them back as small upright JPEGs. Rejects if one cannot be read. */
+export async function pickPhotos(limit: number): Promise<LocalFile[]> {
+  const picked = await launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit });
+  const photos: LocalFile[] = [];
+  for (const asset of (picked.assets ?? []).slice(0, limit)) photos.push(await shrink(asset.uri));
+  return photos;
+}
+
+// Always converted, since the picker can label HEIC bytes as JPEG.
+async function shrink(uri: string): Promise<LocalFile> {
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const resized = await ImageManipulator.manipulate(original).resize(fitPhoto(original)).renderAsync();
+  // JPEG has no transparency and would turn it black, so such formats stay PNG for the server to flatten.
+  const format = /\.(png|webp|gif)$/i.test(uri) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const file = new File((await resized.saveAsync({ format, compress: photoQuality })).uri);
+  draftFolder().create({ idempotent: true });
+  await file.move(draftFolder());
+  return { uri: file.uri, size: file.size, contentType: `image/${format}` };
+}
+
+export async function pickVideo(): Promise<LocalFile | undefined> {
+  const asset = (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0];
+  return asset && { uri: asset.uri, size: new File(asset.uri).size, contentType: asset.mimeType ?? 'video/mp4' };
+}
+
+/** Sends a file from disk without holding it in memory. */
+export const putFile = (url: string, file: LocalFile, transfer: Transfer): Promise<{ status: number; body: string }> =>
+  new File(file.uri).upload(url, {
+    httpMethod: 'PUT',
+    headers: { 'Content-Type': file.contentType },
+    signal: transfer.signal,
+    onProgress: ({ bytesSent }) => transfer.onProgress?.(bytesSent / file.size),
+  });
+
+export function forgetPickedFiles() {
+  if (draftFolder().exists) draftFolder().delete();
+}

@@ -1,0 +1,25 @@
+import { createContext, use } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import { palettes, wideFrom } from './tokens';
+
+export const useColors = () => palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+
+export const useIsWide = () => useWindowDimensions().width >= wideFrom;
+
+/** What the primitives need to know of the language. The app provides it, so that they depend on nothing. */
+export interface UiLocale {
+  isRtl: boolean;
+  formatNumber: (value: number) => string;
+  words: Record<'back' | 'close' | 'cancel' | 'retry' | 'loading' | 'showMore' | 'showPassword' | 'hidePassword', string>;
+}
+
+export const UiLocaleContext = createContext<UiLocale | null>(null);
+
+export function useUiLocale() {
+  const locale = use(UiLocaleContext);
+  if (!locale) throw new Error('UiLocaleContext is missing');
+  return locale;
+}
+
+export const cx = (...classes: (string | false | undefined)[]) => classes.filter(Boolean).join(' ');
