@@ -1,12 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 
 import { watchConnection, watchForeground } from '@/platform/presence';
 import { storage } from '@/platform/storage';
 
 import { hasCode } from './api/errors';
-import { contractVersion } from './api/operations.gen';
 import type { OperationId } from './api/transport';
 import { privateKey } from './session/private-data';
 
@@ -63,7 +63,7 @@ export async function openCache(profileId: string | null) {
     // A write that was still waiting must not bring the cache back after sign-out.
     storage: { ...storage, setItem: async (key, value) => isOpen && storage.setItem(key, value) },
   });
-  const options = { queryClient, persister, buster: contractVersion };
+  const options = { queryClient, persister, buster: Constants.expoConfig?.version };
   await persistQueryClientRestore({ ...options, maxAge: keptForMs }).catch(() => undefined); // it discards a damaged cache
   const unsubscribe = persistQueryClientSubscribe({
     ...options,

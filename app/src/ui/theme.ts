@@ -11,7 +11,11 @@ export const useIsWide = () => useWindowDimensions().width >= wideFrom;
 export interface UiLocale {
   isRtl: boolean;
   formatNumber: (value: number) => string;
-  words: Record<'back' | 'close' | 'cancel' | 'retry' | 'loading' | 'showMore' | 'showPassword' | 'hidePassword', string>;
+  formatPercent: (value: number) => string;
+  words: Record<
+    'back' | 'close' | 'cancel' | 'retry' | 'loading' | 'showMore' | 'showPassword' | 'hidePassword',
+    string
+  >;
 }
 
 export const UiLocaleContext = createContext<UiLocale | null>(null);

@@ -1,0 +1,87 @@
+import { type Href, router, useFocusEffect, useSegments } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, useCallback, useState } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { setWindowTitle } from '@/platform/presence';
+import { IconButton } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { cx, useIsWide, useUiLocale } from '@/ui/theme';
+
+import { refreshScreen } from '../queries';
+
+export interface FrameProps {
+  title: string;
+  /** Shows a Back button. It leads here when the screen was opened by its address. */
+  back?: Href;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  width?: 'column' | 'wide';
+  children?: ReactNode;
+}
+
+export const columnOf = (width: FrameProps['width']) =>
+  cx('w-full self-center px-4', width === 'wide' ? 'max-w-5xl' : 'max-w-2xl');
+
+/** Pull to refresh, on phones. A browser has its own. */
+export function useRefreshControl() {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  function refresh() {
+    setIsRefreshing(true);
+    void refreshScreen().finally(() => setIsRefreshing(false));
+  }
+  return Platform.OS === 'web' ? undefined : <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />;
+}
+
+/** The header and footer of a screen, clear of the system's bars and the keyboard. */
+export function Frame({ title, back, actions, footer, width, children }: FrameProps) {
+  const { words } = useUiLocale();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isAboveTabs = (useSegments() as string[]).includes('(tabs)') && !isWide;
+  useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View
+        role="main"
+        className="flex-1 bg-ground"
+        style={{
+          paddingTop: insets.top,
+          paddingBottom: isAboveTabs ? 0 : insets.bottom,
+          paddingHorizontal: Math.max(insets.left, insets.right),
+        }}
+      >
+        <View className={cx(columnOf(width), 'min-h-16 flex-row items-center gap-1 py-2', isWide && 'mt-5')}>
+          {back ? (
+            <View className="-ms-2.5">
+              <IconButton
+                mirror
+                icon={ArrowLeft}
+                label={words.back}
+                onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
+              />
+            </View>
+          ) : null}
+          <Text
+            variant={back && !isWide ? 'title' : 'display'}
+            aria-level={1}
+            userText
+            numberOfLines={3}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+        {children}
+        {footer ? (
+          <View className="border-t border-line bg-surface">
+            <View className={cx(columnOf(width), 'gap-2 py-3')}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

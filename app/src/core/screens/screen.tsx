@@ -1,0 +1,15 @@
+import { ScrollView, View } from 'react-native';
+
+import { cx } from '@/ui/theme';
+
+import { columnOf, Frame, type FrameProps, useRefreshControl } from './frame';
+
+export function Screen({ children, ...frame }: FrameProps) {
+  return (
+    <Frame {...frame}>
+      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={useRefreshControl()}>
+        <View className={cx(columnOf(frame.width), 'gap-4 pb-8 pt-1')}>{children}</View>
+      </ScrollView>
+    </Frame>
+  );
+}

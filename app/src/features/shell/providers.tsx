@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { queryClient } from '@/core/cache';
+import { useI18n } from '@/core/i18n';
+import { directionProps } from '@/platform/locale';
+import { type UiLocale, UiLocaleContext, useColors } from '@/ui/theme';
+
+export function Providers({ children }: { children: ReactNode }) {
+  const { t, format, isRtl } = useI18n();
+  const { ground } = useColors();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
+  const uiLocale = useMemo<UiLocale>(
+    () => ({
+      isRtl,
+      formatNumber: format.number,
+      formatPercent: format.percent,
+      words: {
+        back: t('common.back'),
+        close: t('common.close'),
+        cancel: t('common.cancel'),
+        retry: t('common.retry'),
+        loading: t('common.loading'),
+        showMore: t('common.showMore'),
+        showPassword: t('common.showPassword'),
+        hidePassword: t('common.hidePassword'),
+      },
+    }),
+    [t, format, isRtl],
+  );
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <UiLocaleContext value={uiLocale}>
+        <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
+          <ThemeProvider value={theme}>
+            <View {...directionProps(isRtl)} className="flex-1 bg-ground">
+              {children}
+            </View>
+          </ThemeProvider>
+        </LocaleProvider>
+      </UiLocaleContext>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,87 @@
+import { Link, usePathname } from 'expo-router';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Me } from '@/core/api';
+import { useI18n } from '@/core/i18n';
+import { useTeam } from '@/core/session/me';
+import { Avatar } from '@/ui/avatar';
+import { Count } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { cx } from '@/ui/theme';
+
+import {
+  type Destination,
+  isAt,
+  mainDestinations,
+  personalDestinations,
+  staffDestinations,
+  useCounts,
+} from './destinations';
+
+export function SideBar({ me }: { me: Me }) {
+  const { t } = useI18n();
+  const team = useTeam();
+  const path = usePathname();
+  const countAt = useCounts();
+  const insets = useSafeAreaInsets();
+
+  function linkTo(destination: Destination) {
+    const isCurrent = isAt(path, destination);
+    return (
+      <Link key={destination.href} href={destination.href} asChild>
+        <Pressable
+          aria-current={isCurrent && 'page'}
+          accessibilityState={{ selected: isCurrent }}
+          className={cx(
+            'min-h-11 flex-row items-center gap-3 rounded-md px-3 py-1 active:opacity-70',
+            isCurrent ? 'bg-accent-soft' : 'hover:bg-ground',
+          )}
+        >
+          <Icon icon={destination.icon} tone={isCurrent ? 'accent' : 'muted'} />
+          <Text variant="label" tone={isCurrent ? 'accent' : 'ink'} className="flex-1">
+            {t(destination.label)}
+          </Text>
+          <Count value={countAt(destination)} />
+        </Pressable>
+      </Link>
+    );
+  }
+
+  return (
+    <View
+      role="navigation"
+      className="w-[264px] border-e border-line bg-surface"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
+      <ScrollView contentContainerClassName="gap-0.5 p-3">
+        <Text role="none" variant="title" tone="accent" userText className="px-3 pb-6 pt-7">
+          {team?.name}
+        </Text>
+        {[...mainDestinations, ...personalDestinations].map(linkTo)}
+        {me.role === 'staff' && (
+          <>
+            <Text variant="caption" tone="muted" className="px-3 pb-1.5 pt-6">
+              {t('shell.staff')}
+            </Text>
+            {staffDestinations.map(linkTo)}
+          </>
+        )}
+      </ScrollView>
+      <Link href="/profile" asChild>
+        <Pressable className="flex-row items-center gap-3 border-t border-line px-5 py-3 hover:bg-ground active:bg-sunken">
+          <Avatar name={me.displayName} url={me.avatarUrl} />
+          <View className="flex-1">
+            <Text variant="label" userText numberOfLines={1}>
+              {me.displayName}
+            </Text>
+            <Text variant="small" tone="muted">
+              {t('shell.profile')}
+            </Text>
+          </View>
+        </Pressable>
+      </Link>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { restoreLanguage } from '@/core/i18n';
+import { restoreSession } from '@/core/session/session';
+import { loadFonts } from '@/platform/fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Whether the language, the fonts and the remembered account are in place. None of them waits for the API. */
+export function useStartUp() {
+  const [outcome, setOutcome] = useState<'ready' | Error>();
+  useEffect(() => {
+    void Promise.all([restoreLanguage(), restoreSession(), loadFonts()])
+      .then(
+        () => setOutcome('ready'),
+        (cause: unknown) => setOutcome(new Error('The app could not start', { cause })),
+      )
+      .finally(SplashScreen.hide);
+  }, []);
+  if (outcome instanceof Error) throw outcome;
+  return outcome === 'ready';
+}

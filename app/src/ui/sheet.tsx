@@ -1,0 +1,68 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { directionProps } from '@/platform/locale';
+
+import { IconButton } from './button';
+import { Text } from './text';
+import { cx, useIsWide, useUiLocale } from './theme';
+import { ToastHost } from './toast';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Called on iOS and the web once the sheet has left the screen. */
+  onGone?: () => void;
+  children?: ReactNode;
+}
+
+/** Rises from the bottom of a phone, and is a centred dialog on a laptop. */
+export function Sheet({ title, isOpen, onClose, onGone, children }: SheetProps) {
+  const { isRtl, words } = useUiLocale();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={isOpen}
+      onRequestClose={onClose}
+      onDismiss={onGone}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          {...directionProps(isRtl)}
+          className={cx('flex-1 items-center', isWide ? 'justify-center' : 'justify-end')}
+          style={{ paddingTop: insets.top }}
+        >
+          <View
+            aria-hidden
+            className="absolute inset-0 bg-scrim"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
+          />
+          <View
+            className={cx('max-h-[92%] w-full max-w-lg bg-surface', isWide ? 'rounded-xl' : 'rounded-t-xl')}
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 pe-2 ps-5 pt-3">
+              <Text variant="title" className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon={X} label={words.close} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-2">
+              {children}
+            </ScrollView>
+          </View>
+          <ToastHost />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
