@@ -1,0 +1,1 @@
+export { StaffCoursesScreen as default } from '@/features/course/staff/courses-screen';

@@ -1,0 +1,1 @@
+export { LessonEditorScreen as default } from '@/features/course/staff/lesson-editor-screen';

@@ -1,0 +1,53 @@
+import { useRef } from 'react';
+
+import { hasCode } from '@/core/api';
+import { useForm } from '@/core/form';
+import { useI18n } from '@/core/i18n';
+import { refreshScreen } from '@/core/queries';
+import { showToast } from '@/ui/toast';
+
+/**
+ * The form of a course or lesson. Its draft holds the version that it started from,
+ * so even one that is days old cannot overwrite a colleague's work unasked.
+ */
+export function useEditor<Values extends { version: number }>(options: Parameters<typeof useForm<Values>>[0]) {
+  const { t } = useI18n();
+  const afterSave = useRef<() => void>(undefined);
+  const form = useForm<Values>({
+    ...options,
+    submit: async (values) => {
+      try {
+        await options.submit(values);
+      } catch (error) {
+        if (hasCode(error, 'edited_meanwhile')) await refreshScreen();
+        throw error;
+      }
+      if (afterSave.current) afterSave.current();
+      else showToast(t('common.saved'));
+    },
+  });
+
+  function saveThen(next?: () => void) {
+    afterSave.current = next;
+    form.send();
+  }
+
+  const send = () => saveThen();
+  const latestVersion = options.initial.version;
+
+  return {
+    ...form,
+    send,
+    saveThen,
+    // Saving ends by dropping the draft, which would take along whatever was typed meanwhile.
+    field: (name: Parameters<typeof form.field>[0]) => ({
+      ...form.field(name),
+      onSubmit: send,
+      readOnly: form.isSending,
+    }),
+    isOutdated: !form.isSending && form.values.version < latestVersion,
+    overwrite: () => form.set('version', latestVersion),
+  };
+}
+
+export type Editor<Values extends { version: number }> = ReturnType<typeof useEditor<Values>>;

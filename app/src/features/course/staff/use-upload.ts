@@ -1,0 +1,47 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { choosePhotos, upload } from '@/core/api';
+import { describeError } from '@/core/i18n';
+import { pickVideo } from '@/platform/files';
+
+/** Picks a cover or a video and sends it at once, so that a draft need only hold its key. */
+export function useUpload(purpose: 'cover' | 'video', onSent: (key: string) => void) {
+  const [percent, setPercent] = useState<number>();
+  const [sent, setSent] = useState<{ key: string; uri: string }>();
+  const [failure, setFailure] = useState<unknown>();
+  const transfer = useRef<AbortController>(undefined);
+
+  useEffect(() => () => transfer.current?.abort(), []);
+
+  async function run() {
+    const controller = new AbortController();
+    setFailure(undefined);
+    try {
+      const file = purpose === 'video' ? await pickVideo() : (await choosePhotos(1))[0];
+      if (!file) return;
+      transfer.current = controller;
+      setPercent(0);
+      const key = await upload(purpose, file, {
+        signal: controller.signal,
+        onProgress: (done) => setPercent(Math.floor(done * 100)),
+      });
+      if (controller.signal.aborted) return;
+      setSent({ key, uri: file.uri });
+      onSent(key);
+    } catch (error) {
+      if (!controller.signal.aborted) setFailure(error);
+    } finally {
+      setPercent(undefined);
+    }
+  }
+
+  return {
+    purpose,
+    percent,
+    sent,
+    isRunning: percent !== undefined,
+    error: failure ? describeError(failure) : undefined,
+    start: () => void run(),
+    cancel: () => transfer.current?.abort(),
+  };
+}
