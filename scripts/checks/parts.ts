@@ -1,3 +1,5 @@
+import { createTeam } from '../lib/api.ts';
+import { startScratchServer } from '../lib/server-process.ts';
 import { rmSync } from 'node:fs';
 import { expoExport } from '../builds/expo.ts';
 import { checkGenerated } from '../builds/generated.ts';
@@ -82,7 +84,17 @@ export const parts: Record<string, Part> = {
   app: {
     about: "Jest, under Expo's iOS and Android presets",
     needs: ['go', 'postgres'],
-    check: (args) => buildServer().then(() => show('jest', args, appDir)),
+    check: async (args) => {
+      await buildServer();
+      const server = await startScratchServer();
+      try {
+        await createTeam(server);
+        process.env.TEST_SERVER_URL = server.origin;
+        await show('jest', args, appDir);
+      } finally {
+        await server.stop();
+      }
+    },
   },
   e2e: {
     about: 'Playwright in Chromium, against the real server',
