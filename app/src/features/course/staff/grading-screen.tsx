@@ -49,7 +49,7 @@ export function GradingScreen() {
             onPress={() => setOpened(submission)}
             className={cx(
               'flex-row items-center gap-3',
-              submission.id === opened?.id && '!border-accent !bg-accent-soft',
+              submission.id === opened?.id && 'border-accent bg-accent-soft',
             )}
           >
             <Avatar name={submission.author.displayName} url={submission.author.avatarUrl} size={44} />

@@ -2,7 +2,7 @@ import Bold from 'lucide-react-native/icons/bold';
 import Heading from 'lucide-react-native/icons/heading';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
-import { type ComponentProps, useRef, useState } from 'react';
+import { type ComponentProps, type ComponentRef, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { useI18n } from '@/core/i18n';
@@ -24,7 +24,7 @@ const tools = [
 export function MarkdownField(field: Omit<ComponentProps<typeof Field>, 'label'>) {
   const { t } = useI18n();
   const [mode, setMode] = useState('write');
-  const input = useRef<TextInput>(null);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const caret = useRef<Selection>(undefined);
   // Only a button places the caret: one that is always controlled jumps while typing on Android.
   const [placed, setPlaced] = useState<Selection>();
@@ -33,7 +33,7 @@ export function MarkdownField(field: Omit<ComponentProps<typeof Field>, 'label'>
   function press(mark: Mark) {
     const selection = caret.current ?? { start: value.length, end: value.length };
     const edit = applyMark(mark, value, selection, t('editor.mark.placeholder'));
-    onChangeText(edit.text);
+    onChangeText?.(edit.text);
     caret.current = edit.selection;
     setPlaced(edit.selection);
     input.current?.focus();

@@ -15,6 +15,7 @@ import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { Icon } from '@/ui/icon';
+import { pressOnSpace } from '@/ui/space-key';
 import { Text } from '@/ui/text';
 
 import { blankQuestion, removeAt, removeOption, replaceAt, swapWithNext } from './quiz-edits';
@@ -110,6 +111,7 @@ interface QuestionProps extends Shared {
 function QuestionFields({ number, question, onChange, errorOf, readOnly }: QuestionProps) {
   const { t } = useI18n();
   const { prompt, options, correctIndex } = question;
+  const markRight = (index: number) => onChange({ ...question, correctIndex: index });
 
   return (
     <>
@@ -130,7 +132,8 @@ function QuestionFields({ number, question, onChange, errorOf, readOnly }: Quest
             aria-checked={index === correctIndex}
             aria-label={t('editor.option.correct', { number: index + 1 })}
             className="mt-7 h-11 w-11 items-center justify-center rounded-full active:bg-sunken"
-            onPress={() => onChange({ ...question, correctIndex: index })}
+            onPress={() => markRight(index)}
+            {...pressOnSpace(() => markRight(index))}
           >
             <Icon
               icon={index === correctIndex ? CircleCheck : Circle}
