@@ -1,12 +1,12 @@
 import { shareAsync } from 'expo-sharing';
-import type { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 /** Whether `shareView` saves a file rather than opening the share sheet. */
 export const sharesByDownload: boolean = false;
 
 /** Hands a picture of a view to other apps. The view needs `collapsable={false}`. */
-export async function shareView(view: View, title: string) {
+export async function shareView(view: HostInstance, title: string) {
   const uri = await captureRef(view, { format: 'png', result: 'tmpfile' });
   await shareAsync(uri.startsWith('file:') ? uri : `file://${uri}`, {
     mimeType: 'image/png',

@@ -1,0 +1,26 @@
+import { call, hasCode, limits } from '@/core/api';
+import { useForm } from '@/core/form';
+import { useI18n } from '@/core/i18n';
+import { Submit } from '@/core/screens/submit';
+import { beginSession } from '@/core/session/session';
+import { credentials } from '@/platform/credentials';
+import { Field } from '@/ui/field';
+
+import { SignedOutScreen } from './components/signed-out-screen';
+
+export function SignInScreen() {
+  const { t } = useI18n();
+  const form = useForm({
+    initial: { email: '', password: '' },
+    limits: limits.SignInInput,
+    submit: async (values) => beginSession(await call('signIn', { body: { ...values, ...credentials.delivery } })),
+  });
+  const error = hasCode(form.failure, 'unreachable') ? t('auth.unreachable') : form.error;
+  return (
+    <SignedOutScreen title={t('auth.signIn')} back="/welcome">
+      <Field label={t('auth.email')} kind="email" {...form.field('email')} limit={undefined} />
+      <Field label={t('auth.password')} kind="password" {...form.field('password')} />
+      <Submit form={{ ...form, error }} label={t('auth.signIn')} />
+    </SignedOutScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import { Pressable, View } from 'react-native';
+
+import type { Course, LessonSummary } from '@/core/api';
+import { useI18n } from '@/core/i18n';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { cx } from '@/ui/theme';
+
+const stop = 'h-10 w-10 items-center justify-center rounded-full';
+
+/** The lessons as stops on a line that ends at the certificate. */
+export function LessonPath({ course }: { course: Course }) {
+  const { t } = useI18n();
+  return (
+    <View className="gap-2">
+      <Text variant="title">{t('course.lessons')}</Text>
+      <View>
+        {course.lessons.map((lesson) => (
+          <LessonStop key={lesson.id} lesson={lesson} />
+        ))}
+        <View className="flex-row items-center gap-3 px-1">
+          <View className={cx(stop, 'bg-gold-soft', course.hasCertificate && 'border-2 border-gold-bright')}>
+            <Icon icon={Award} size={20} tone="gold" />
+          </View>
+          <Text variant="label" tone="gold" className="flex-1">
+            {t(course.hasCertificate ? 'certificate.earned' : 'certificate.ahead')}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function LessonStop({ lesson }: { lesson: LessonSummary }) {
+  const { t, format } = useI18n();
+  const { completed, locked } = lesson;
+  const state = t(completed ? 'lesson.done' : locked ? 'lesson.locked' : 'lesson.open');
+  const parts = [
+    state,
+    lesson.hasVideo && t('lesson.video'),
+    lesson.hasQuiz && t('quiz.title'),
+    lesson.hasAssignment && t('assignment.title'),
+  ];
+  return (
+    <Pressable
+      role="button"
+      disabled={locked}
+      onPress={() => router.push(`/lessons/${lesson.id}`)}
+      className={cx('flex-row gap-3 rounded-md px-1', !locked && 'hover:bg-sunken active:bg-sunken')}
+    >
+      <View className="items-center">
+        <View
+          className={cx(stop, completed ? 'bg-accent' : locked ? 'bg-sunken' : 'border-2 border-accent bg-surface')}
+        >
+          {completed || locked ? (
+            <Icon icon={completed ? Check : Lock} size={18} tone={completed ? 'on-accent' : 'muted'} />
+          ) : (
+            <Text variant="label" tone="accent">
+              {format.number(lesson.order)}
+            </Text>
+          )}
+        </View>
+        <View className={cx('min-h-6 w-0.5 flex-1', completed ? 'bg-accent' : 'bg-line')} />
+      </View>
+      <View className="flex-1 items-start pb-4">
+        <Text variant="label" tone={locked ? 'muted' : 'ink'} userText>
+          {lesson.title}
+        </Text>
+        <Text variant="small" tone="muted">
+          {parts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View className="h-10 justify-center">
+        {!locked && <Icon icon={ChevronRight} size={18} tone="muted" mirror />}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,3 @@
+export { CourseProgress } from './catalogue/course-progress';
+export { Cover } from './catalogue/cover';
+export { CertificateRow } from './certificate/certificate-row';

@@ -1,0 +1,98 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { type AssignmentImage, choosePhotos, limits } from '@/core/api';
+import { describeError, useI18n } from '@/core/i18n';
+import type { LocalFile } from '@/platform/local-file';
+import { Button, IconButton } from '@/ui/button';
+import { Picture } from '@/ui/picture';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
+
+/** A photo still on the device, or the key of one already handed in. */
+export type Photo = LocalFile | string;
+
+interface Props {
+  photos: Photo[];
+  /** The links of those handed in. */
+  images: AssignmentImage[];
+  error?: string;
+  /** Without it the photos can only be looked at. */
+  onChange?: (photos: Photo[]) => void;
+}
+
+const { max } = limits.AssignmentAnswer.imageKeys;
+
+export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
+  const { t } = useI18n();
+  const [enlarged, setEnlarged] = useState<Photo>();
+  const [isReading, setIsReading] = useState(false);
+
+  const linkOf = (photo: Photo, size: 'url' | 'thumbnailUrl') =>
+    typeof photo === 'string' ? images.find(({ key }) => key === photo)?.[size] : photo.uri;
+
+  async function add() {
+    setIsReading(true);
+    try {
+      const chosen = await choosePhotos(max - photos.length);
+      if (chosen.length > 0) onChange?.([...photos, ...chosen]);
+    } catch (failure) {
+      showToast(describeError(failure), 'danger');
+    } finally {
+      setIsReading(false);
+    }
+  }
+
+  return (
+    <View className="gap-3">
+      {photos.length > 0 && (
+        <View className="flex-row gap-2">
+          {photos.map((photo, index) => (
+            <View key={index} className="max-w-40 flex-1">
+              <Pressable
+                role="button"
+                aria-label={t('assignment.photo', { order: index + 1 })}
+                onPress={() => setEnlarged(photo)}
+                className="active:opacity-70"
+              >
+                <Picture url={linkOf(photo, 'thumbnailUrl')} className="aspect-square w-full rounded-md" />
+              </Pressable>
+              {onChange && (
+                <View className="absolute end-1 top-1 rounded-full bg-surface">
+                  <IconButton
+                    icon={X}
+                    label={t('assignment.removePhoto', { order: index + 1 })}
+                    disabled={isReading}
+                    onPress={() => onChange(photos.filter((_, other) => other !== index))}
+                  />
+                </View>
+              )}
+            </View>
+          ))}
+        </View>
+      )}
+      {error && (
+        <Text variant="small" tone="danger">
+          {error}
+        </Text>
+      )}
+      {onChange && photos.length < max && (
+        <Button
+          kind="secondary"
+          icon={ImagePlus}
+          label={t('assignment.addPhotos', { max })}
+          busy={isReading}
+          onPress={() => void add()}
+        />
+      )}
+      <Sheet title={t('assignment.photos')} isOpen={enlarged !== undefined} onClose={() => setEnlarged(undefined)}>
+        {enlarged && (
+          <Picture url={linkOf(enlarged, 'url')} fit="contain" className="aspect-square w-full rounded-md" />
+        )}
+      </Sheet>
+    </View>
+  );
+}

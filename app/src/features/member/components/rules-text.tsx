@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { useI18n } from '@/core/i18n';
+import { useRead } from '@/core/queries';
+import { Loaded } from '@/core/screens/loaded';
+import { Markdown } from '@/ui/markdown';
+
+type Part = 'rules' | 'privacy' | 'contact';
+
+export function RulesText({ parts = ['rules', 'privacy', 'contact'] }: { parts?: Part[] }) {
+  const texts = useRead('getTeamTexts', { language: useI18n().language });
+  return (
+    <Loaded query={texts}>
+      {(text) => (
+        <View className="gap-8">
+          {parts.map((part) => (
+            <Markdown key={part} text={text[part]} />
+          ))}
+        </View>
+      )}
+    </Loaded>
+  );
+}

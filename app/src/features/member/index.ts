@@ -1,0 +1,2 @@
+export { LanguageChoice } from './components/language-choice';
+export { RulesText } from './components/rules-text';

@@ -1,0 +1,82 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { View } from 'react-native';
+
+import { call, choosePhotos, limits, type Me, upload } from '@/core/api';
+import { useForm } from '@/core/form';
+import { isolate, useI18n } from '@/core/i18n';
+import { useWrite } from '@/core/queries';
+import { Screen } from '@/core/screens/screen';
+import { Submit } from '@/core/screens/submit';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Field } from '@/ui/field';
+import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
+
+import { SignedIn } from './components/signed-in';
+
+export function ProfileScreen() {
+  return (
+    <Screen title={useI18n().t('member.profile')} back="/menu">
+      <SignedIn>{(me) => <Profile me={me} />}</SignedIn>
+    </Screen>
+  );
+}
+
+function Profile({ me }: { me: Me }) {
+  const { t } = useI18n();
+  const form = useForm({
+    initial: { displayName: me.displayName, bio: me.bio },
+    limits: limits.ProfileInput,
+    draft: 'profile',
+    async submit(body) {
+      await call('updateMe', { body });
+      showToast(t('common.saved'));
+    },
+  });
+  const changePhoto = useWrite(async () => {
+    const [photo] = await choosePhotos(1);
+    if (photo) await call('updateMe', { body: { avatarKey: await upload('avatar', photo) } });
+  });
+  const removePhoto = useWrite(() => call('updateMe', { body: { avatarKey: '' } }));
+
+  return (
+    <>
+      <View className="items-center gap-3">
+        <Avatar name={me.displayName} url={me.avatarUrl} size={104} />
+        <Text tone="muted" variant="small" center>
+          {me.email}
+        </Text>
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <Button
+            kind="secondary"
+            icon={Camera}
+            label={t('member.photo.change')}
+            busy={changePhoto.isPending}
+            onPress={() => changePhoto.mutate()}
+          />
+          {me.avatarUrl ? (
+            <Button kind="ghost" label={t('member.photo.remove')} onPress={() => removePhoto.mutate()} />
+          ) : null}
+        </View>
+      </View>
+      <Field label={t('auth.name')} autoComplete="name" {...form.field('displayName')} />
+      <Field label={t('member.bio')} multiline {...form.field('bio')} />
+      <Submit form={form} label={t('common.save')} />
+      {me.status === 'approved' && (
+        <Card className="items-center gap-1">
+          <Text variant="label" tone="muted" center>
+            {t('member.code')}
+          </Text>
+          <Text variant="title" tone="accent" center selectable>
+            {isolate(`${me.sponsorCode.slice(0, 4)}-${me.sponsorCode.slice(4)}`)}
+          </Text>
+          <Text variant="small" tone="muted" center>
+            {t('member.code.explained')}
+          </Text>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
+
+import { useI18n } from '@/core/i18n';
+import { Screen } from '@/core/screens/screen';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+import { LanguageChoice } from './components/language-choice';
+import { SignOutButton } from './components/sign-out-button';
+import { SignedIn } from './components/signed-in';
+
+export function SettingsScreen() {
+  const { t } = useI18n();
+  return (
+    <Screen title={t('member.settings')} back="/menu">
+      <Card className="gap-3">
+        <Text variant="heading">{t('member.language')}</Text>
+        <LanguageChoice />
+      </Card>
+      <Card flush>
+        <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
+      </Card>
+      <SignedIn>{() => <SignOutButton />}</SignedIn>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+// Class names become styles only in a real build.
