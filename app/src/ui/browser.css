@@ -20,3 +20,7 @@ body {
     transition-duration: 1ms !important;
   }
 }
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}

@@ -16,3 +16,7 @@ test.each([
 test('text takes the direction of its first letter', () => {
   expect(['مرحبا Zoom غدا!', '« Zoom » غدا', '42'].map(readsRightToLeft)).toEqual([true, false, undefined]);
 });
+
+test('a sentence that starts with an Arabic name keeps its own direction', () => {
+  expect(readsRightToLeft('\u2068سلمى\u2069 demande à rejoindre l’équipe.')).toBe(false);
+});

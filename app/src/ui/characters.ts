@@ -11,8 +11,8 @@ export function parseWholeNumber(text: string) {
   return /^\d{1,9}$/.test(digits) ? Number(digits) : undefined;
 }
 
-/** Whether text reads right to left, going by its first letter. Undefined when it has none. */
+/** Whether text reads right to left, going by its first letter outside an isolated name. Undefined when it has none. */
 export function readsRightToLeft(text: string) {
-  const letter = /\p{L}/u.exec(text)?.[0];
+  const letter = /\p{L}/u.exec(text.replace(/\u2068[^\u2069]*\u2069/g, ''))?.[0];
   return letter === undefined ? undefined : /[\u0590-\u08ff\ufb1d-\ufefc]/.test(letter);
 }

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type Ref, useId, useState } from 'react';
+import { type ComponentRef, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { IconButton } from './button';
@@ -29,7 +29,7 @@ interface FieldProps extends TextInputProps {
   onSubmit?: () => void;
   rows?: number;
   kind?: keyof typeof keyboards;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function Field({

@@ -11,18 +11,19 @@ import { cx, useIsWide, useUiLocale } from '@/ui/theme';
 
 import { refreshScreen } from '../queries';
 
+const widths = { narrow: 'max-w-lg', column: 'max-w-2xl lg:max-w-3xl', wide: 'max-w-6xl' };
+
 export interface FrameProps {
   title: string;
   /** Shows a Back button. It leads here when the screen was opened by its address. */
   back?: Href;
   actions?: ReactNode;
   footer?: ReactNode;
-  width?: 'column' | 'wide';
+  width?: keyof typeof widths;
   children?: ReactNode;
 }
 
-export const columnOf = (width: FrameProps['width']) =>
-  cx('w-full self-center px-4', width === 'wide' ? 'max-w-5xl' : 'max-w-2xl');
+export const columnOf = (width: FrameProps['width'] = 'column') => cx('w-full self-center px-4 lg:px-8', widths[width]);
 
 /** Pull to refresh, on phones. A browser has its own. */
 export function useRefreshControl() {
