@@ -9,11 +9,15 @@ import { Field } from '@/ui/field';
 import { SignedOutScreen } from './components/signed-out-screen';
 
 export function SignInScreen() {
-  const { t } = useI18n();
+  const { t, language } = useI18n();
   const form = useForm({
     initial: { email: '', password: '' },
     limits: limits.SignInInput,
-    submit: async (values) => beginSession(await call('signIn', { body: { ...values, ...credentials.delivery } })),
+    async submit(values) {
+      await beginSession(await call('signIn', { body: { ...values, ...credentials.delivery } }));
+      // The server words some things, such as levels, in the profile's language. The sign-in stands either way.
+      await call('updateMe', { body: { language } }).catch(() => undefined);
+    },
   });
   const error = hasCode(form.failure, 'unreachable') ? t('auth.unreachable') : form.error;
   return (
