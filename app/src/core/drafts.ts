@@ -20,7 +20,8 @@ export function useDraft<Value>(name: string | undefined) {
     let isCurrent = true;
     void storage.getItem(key).then((saved) => {
       // Whatever was typed while the disk was being read wins.
-      if (isCurrent && saved) setDraft((typed) => (typed?.key === key ? typed : { key, value: JSON.parse(saved) as Value }));
+      if (isCurrent && saved)
+        setDraft((typed) => (typed?.key === key ? typed : { key, value: JSON.parse(saved) as Value }));
     });
     return () => void (isCurrent = false);
   }, [key]);
@@ -34,10 +35,13 @@ export function useDraft<Value>(name: string | undefined) {
       setDraft((current) => ({ key, value: change(current?.key === key ? current?.value : undefined) })),
     [key],
   );
-  const discard = useCallback(() => {
-    setDraft({ key, value: undefined });
+  const forgetSaved = useCallback(() => {
     if (key) void storage.removeItem(key);
   }, [key]);
+  const discard = useCallback(() => {
+    setDraft({ key, value: undefined });
+    forgetSaved();
+  }, [key, forgetSaved]);
 
-  return { value: draft?.key === key ? draft?.value : undefined, update, discard };
+  return { value: draft?.key === key ? draft?.value : undefined, update, discard, forgetSaved };
 }

@@ -39,7 +39,12 @@ async function checkLengths(values: object, limits: Limits) {
 }
 
 /** A form's values, errors and sending. A failure loses nothing. */
-export function useForm<Values extends object>({ initial, limits = {}, draft: draftName, submit }: FormOptions<Values>) {
+export function useForm<Values extends object>({
+  initial,
+  limits = {},
+  draft: draftName,
+  submit,
+}: FormOptions<Values>) {
   const draft = useDraft<Values>(draftName);
   const values = { ...initial, ...draft.value };
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
@@ -50,7 +55,9 @@ export function useForm<Values extends object>({ initial, limits = {}, draft: dr
 
   function set<Name extends keyof Values & string>(name: Name, value: Values[Name]) {
     draft.update((current) => ({ ...initial, ...current, [name]: value }));
-    setFieldErrors((errors) => Object.fromEntries(Object.entries(errors).filter(([path]) => path.split('.')[0] !== name)));
+    setFieldErrors((errors) =>
+      Object.fromEntries(Object.entries(errors).filter(([path]) => path.split('.')[0] !== name)),
+    );
     setFailure(undefined);
   }
 
@@ -69,10 +76,13 @@ export function useForm<Values extends object>({ initial, limits = {}, draft: dr
     try {
       await checkLengths(values, limits);
       await submit(values);
+      // What was sent stays on screen until the refresh, but must not come back as a draft after a restart.
+      draft.forgetSaved();
       await refreshScreen();
       draft.discard();
     } catch (error) {
-      if (error instanceof ApiError) setFieldErrors(Object.fromEntries(error.fields.map(({ field, code }) => [field, code])));
+      if (error instanceof ApiError)
+        setFieldErrors(Object.fromEntries(error.fields.map(({ field, code }) => [field, code])));
       setFailure(error);
     } finally {
       isInFlight.current = false;

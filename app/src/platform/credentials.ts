@@ -15,7 +15,10 @@ export const credentials = {
 
   async keep(refreshToken: string | undefined) {
     if (!refreshToken) return;
-    await setGenericPassword(service, refreshToken, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+    await setGenericPassword(service, refreshToken, {
+      service,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    });
   },
 
   async forget() {

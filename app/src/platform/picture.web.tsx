@@ -40,7 +40,13 @@ export function CachedImage({ url, label, fit }: CachedImageProps) {
     });
   }, [key, url, source]);
   if (!source) return null;
-  return <img src={source} alt={label ?? ''} style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }} />;
+  return (
+    <img
+      src={source}
+      alt={label ?? ''}
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}
+    />
+  );
 }
 
 export async function forgetPictures() {

@@ -1,2 +1,5 @@
 /** The team's server, fixed when the phone app is built. */
-export const serverUrl: string = String(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8080').replace(/\/$/, '');
+export const serverUrl: string = String(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8080').replace(
+  /\/$/,
+  '',
+);

@@ -42,7 +42,11 @@ async function exchange(url: string, init: RequestInit) {
 }
 
 /** One request, with no thought of signing in. */
-export async function send<Id extends OperationId>(id: Id, input: Input<Id>, accessToken?: string): Promise<Output<Id>> {
+export async function send<Id extends OperationId>(
+  id: Id,
+  input: Input<Id>,
+  accessToken?: string,
+): Promise<Output<Id>> {
   const operation: { method: string; path: string; output?: string } = operations[id];
   const { body, ...params } = input as { body?: unknown };
   const headers: Record<string, string> = { Accept: 'application/json' };

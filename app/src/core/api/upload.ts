@@ -7,7 +7,9 @@ import type { UploadInput } from './types.gen';
 
 /** Sends a file through a signed link, and gives the key to attach it by. */
 export async function upload(purpose: UploadInput['purpose'], file: LocalFile, transfer: Transfer = {}) {
-  const { key, url } = await call('presignUpload', { body: { purpose, contentType: file.contentType, size: file.size } });
+  const { key, url } = await call('presignUpload', {
+    body: { purpose, contentType: file.contentType, size: file.size },
+  });
   const reply = await putFile(url, file, transfer).catch(() => {
     throw new ApiError({ code: 'unreachable' });
   });

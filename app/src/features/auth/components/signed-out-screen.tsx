@@ -1,7 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Screen } from '@/core/screens/screen';
 import { accountAtom } from '@/core/session/session';
@@ -10,8 +9,8 @@ import { accountAtom } from '@/core/session/session';
 export function SignedOutScreen({ title, back, children }: { title: string; back?: string; children: ReactNode }) {
   if (useAtomValue(accountAtom)) return <Redirect href="/" />;
   return (
-    <Screen title={title} back={back}>
-      <View className="w-full max-w-[460px] gap-4 self-center">{children}</View>
+    <Screen title={title} back={back} width="narrow">
+      {children}
     </Screen>
   );
 }
