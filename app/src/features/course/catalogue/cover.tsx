@@ -11,11 +11,19 @@ const ridges = [
   'M0 66 44 34 72 56 108 28 160 62V90H0Z',
 ];
 
+const { accent, 'accent-soft': mist, sunken, surface, ink } = palettes.light;
+
+const moods = [
+  { sky: mist, sun: surface, near: accent, far: accent },
+  { sky: sunken, sun: surface, near: accent, far: ink },
+  { sky: accent, sun: sunken, near: palettes.dark['accent-soft'], far: palettes.dark.accent },
+];
+
 /** A course's cover, or else a landscape that its id picks. */
 export function Cover({ course, className }: { course: { id: string; coverUrl?: string }; className?: string }) {
   if (course.coverUrl) return <Picture url={course.coverUrl} className={cx('aspect-video', className)} />;
   const seed = parseInt(course.id.slice(-4), 16);
-  const { accent, 'accent-soft': sky, surface } = palettes.light;
+  const mood = moods[Math.floor(seed / 3) % 3];
   return (
     <View aria-hidden className={cx('aspect-video overflow-hidden', className)}>
       <Svg
@@ -25,10 +33,10 @@ export function Cover({ course, className }: { course: { id: string; coverUrl?: 
         preserveAspectRatio="xMidYMid slice"
         style={StyleSheet.absoluteFill}
       >
-        <Rect width={160} height={90} fill={sky} />
-        <Circle cx={30 + (seed % 100)} cy={28} r={13} fill={surface} />
-        <Path d={ridges[seed % 3]} fill={accent} opacity={0.35} />
-        <Path d={ridges[(seed + 1) % 3]} fill={accent} transform="translate(0 18)" />
+        <Rect width={160} height={90} fill={mood?.sky} />
+        <Circle cx={30 + (seed % 100)} cy={16} r={9} fill={mood?.sun} />
+        <Path d={ridges[seed % 3]} fill={mood?.far} opacity={0.35} />
+        <Path d={ridges[(seed + 1) % 3]} fill={mood?.near} transform="translate(0 18)" />
       </Svg>
     </View>
   );

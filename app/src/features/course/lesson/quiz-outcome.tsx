@@ -22,7 +22,15 @@ export interface Attempt {
   answers: number[];
 }
 
-export function QuizOutcome({ attempt, lesson, onRetry }: { attempt: Attempt; lesson: Lesson; onRetry: () => void }) {
+interface Props {
+  attempt: Attempt;
+  lesson: Lesson;
+  /** The form has yet to clear itself, and would wipe new answers. */
+  isBusy: boolean;
+  onRetry: () => void;
+}
+
+export function QuizOutcome({ attempt, lesson, isBusy, onRetry }: Props) {
   const { t, format } = useI18n();
   const { result, quiz, answers } = attempt;
   const { passed, correctIndexes } = result;
@@ -38,13 +46,17 @@ export function QuizOutcome({ attempt, lesson, onRetry }: { attempt: Attempt; le
           {passed ? (
             <NextStep lesson={lesson} from="quiz" />
           ) : (
-            <Button icon={RotateCcw} label={t('common.retry')} onPress={onRetry} />
+            <Button icon={RotateCcw} label={t('common.retry')} disabled={isBusy} onPress={onRetry} />
           )}
         </>
       }
     >
       <Card className="items-center gap-3 py-8">
-        <ProgressRing percent={result.score} size={132} label={t('quiz.score')} />
+        <ProgressRing percent={result.score} size={132} label={t('quiz.score')}>
+          <Text variant="display" role="none" allowFontScaling={false} center>
+            {score}
+          </Text>
+        </ProgressRing>
         <View role="alert" className="gap-1">
           <Text variant="display" tone={passed ? 'accent' : 'danger'} center>
             {t(passed ? 'quiz.passed' : 'quiz.failed')}

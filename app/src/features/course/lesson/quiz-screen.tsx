@@ -70,12 +70,11 @@ function QuizForm({ lesson, quiz }: { lesson: Lesson; quiz: Quiz }) {
     );
   }
 
-  function retry() {
-    form.discard();
-    setAttempt(undefined);
+  if (attempt) {
+    return (
+      <QuizOutcome attempt={attempt} lesson={lesson} isBusy={form.isSending} onRetry={() => setAttempt(undefined)} />
+    );
   }
-
-  if (attempt) return <QuizOutcome attempt={attempt} lesson={lesson} onRetry={retry} />;
   return (
     <Screen
       title={t('quiz.title')}

@@ -51,6 +51,7 @@ export function Rating({ course: { rating, reviewCount } }: { course: CourseSumm
       <OneStar isLit={rating !== undefined} size={16} />
       {rating !== undefined && <Text variant="label">{format.number(rating)}</Text>}
       <Text variant="small" tone="muted">
+        {rating !== undefined && '· '}
         {t('review.count', { count: reviewCount })}
       </Text>
     </View>
