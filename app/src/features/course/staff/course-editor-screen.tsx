@@ -15,6 +15,7 @@ import { CreateButton } from './create-button';
 import { EditorFooter } from './editor-footer';
 import { MediaField } from './media-field';
 import { OrderedList } from './ordered-list';
+import { StateBadge } from './state-badge';
 import { useEditor } from './use-editor';
 import { useUpload } from './use-upload';
 
@@ -51,13 +52,18 @@ function CourseEditor({ course }: { course: StaffCourse }) {
       title={t('editor.course')}
       back="/staff/courses"
       width="wide"
+      actions={
+        <View>
+          <StateBadge state={course.state} />
+        </View>
+      }
       footer={<EditorFooter kind="Course" entry={course} form={form} isUploading={cover.isRunning} />}
     >
       <Columns
         first={
           <Card className="gap-4">
             <Field label={t('editor.title')} {...form.field('title')} />
-            <Field label={t('editor.description')} multiline rows={3} {...form.field('description')} />
+            <Field label={t('editor.description')} multiline rows={5} {...form.field('description')} />
             <MediaField
               upload={cover}
               value={form.values.coverKey}

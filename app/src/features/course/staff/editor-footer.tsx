@@ -8,7 +8,6 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { cx, useIsWide } from '@/ui/theme';
 
-import { StateBadge } from './state-badge';
 import type { Editor } from './use-editor';
 import { type Entry, type Kind, useLifecycle } from './use-lifecycle';
 
@@ -54,25 +53,22 @@ export function EditorFooter({ kind, entry, form, isUploading }: Props) {
   return (
     <View className="gap-2">
       {form.isChanged && form.error && <Notice tone="danger" text={form.error} />}
-      <View className={cx('gap-2', isWide && 'flex-row items-center')}>
-        <View className={cx('flex-row items-center gap-2', isWide && 'flex-1')}>
-          <View>
-            <StateBadge state={entry.state} />
-          </View>
-          {form.isChanged && (
-            <>
-              <Text variant="small" tone="muted" className="shrink">
-                {t('editor.unsaved')}
-              </Text>
+      <View className={cx('gap-2', isWide && 'flex-row items-center justify-end')}>
+        {(form.isChanged || !isOnline) && (
+          <View className={cx('flex-row items-center gap-2', isWide && 'flex-1')}>
+            <Text variant="small" tone="muted" className="shrink">
+              {t(isOnline ? 'editor.unsaved' : 'common.offline')}
+            </Text>
+            {form.isChanged && (
               <Button
                 kind="ghost"
                 label={t('editor.discard')}
                 disabled={form.isSending}
                 onPress={() => void discard()}
               />
-            </>
-          )}
-        </View>
+            )}
+          </View>
+        )}
         <View className="flex-row flex-wrap gap-2">
           <Button
             kind={entry.state === 'published' || form.isChanged ? 'secondary' : 'primary'}

@@ -7,6 +7,7 @@ import { Submit } from '@/core/screens/submit';
 import { parseWholeNumber } from '@/ui/characters';
 import { Field } from '@/ui/field';
 import { Segmented } from '@/ui/segmented';
+import { cx, useIsWide } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
 interface Props {
@@ -24,6 +25,7 @@ function readGrade(text: string) {
 
 export function GradingForm({ submission: { id, revision }, onReplace }: Props) {
   const { t } = useI18n();
+  const isWide = useIsWide();
   const form = useForm<{ status: Grading['status']; grade: string; comment: string }>({
     initial: { status: 'graded', grade: '', comment: '' },
     limits: { comment: limits.Grading.comment },
@@ -50,15 +52,24 @@ export function GradingForm({ submission: { id, revision }, onReplace }: Props) 
         onChange={(next) => form.set('status', next)}
         options={(['graded', 'redo'] as const).map((value) => ({ value, label: t(`grading.${value}`) }))}
       />
-      {status === 'graded' && (
+      <View className={cx('gap-4', isWide && 'flex-row')}>
+        {status === 'graded' && (
+          <Field
+            label={t('grading.grade')}
+            kind="number"
+            className={cx(isWide && 'w-2/5')}
+            {...form.field('grade')}
+            error={form.errorOf('grade') && t('grading.grade.invalid', limits.Grading.grade)}
+          />
+        )}
         <Field
-          label={t('grading.grade')}
-          kind="number"
-          {...form.field('grade')}
-          error={form.errorOf('grade') && t('grading.grade.invalid', limits.Grading.grade)}
+          label={t(`grading.${status}.comment`)}
+          multiline
+          rows={2}
+          className={cx(isWide && 'flex-1')}
+          {...form.field('comment')}
         />
-      )}
-      <Field label={t(`grading.${status}.comment`)} multiline rows={2} {...form.field('comment')} />
+      </View>
       <Submit form={form} label={t(`grading.${status}.send`)} />
     </View>
   );

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
 
 import { call, limits, type StaffLesson } from '@/core/api';
 import { useI18n } from '@/core/i18n';
@@ -14,6 +15,7 @@ import { EditorFooter } from './editor-footer';
 import { MarkdownField } from './markdown-field';
 import { MediaField } from './media-field';
 import { QuizEditor } from './quiz-editor';
+import { StateBadge } from './state-badge';
 import { useEditor } from './use-editor';
 import { useUpload } from './use-upload';
 
@@ -45,6 +47,11 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
       title={t('editor.lesson')}
       back={`/staff/courses/${lesson.courseId}`}
       width="wide"
+      actions={
+        <View>
+          <StateBadge state={lesson.state} />
+        </View>
+      }
       footer={<EditorFooter kind="Lesson" entry={lesson} form={form} isUploading={video.isRunning} />}
     >
       <Columns
@@ -63,16 +70,7 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
                 onRemove={() => form.set('videoKey', '')}
               />
             </Card>
-          </>
-        }
-        second={
-          <>
-            <QuizEditor
-              questions={form.values.questions}
-              onChange={(next) => form.set('questions', next)}
-              errorOf={form.errorOf}
-              readOnly={form.isSending}
-            />
+
             <Card className="gap-3">
               <Text variant="heading">{t('editor.assignment')}</Text>
               <Field
@@ -84,6 +82,14 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
               />
             </Card>
           </>
+        }
+        second={
+          <QuizEditor
+            questions={form.values.questions}
+            onChange={(next) => form.set('questions', next)}
+            errorOf={form.errorOf}
+            readOnly={form.isSending}
+          />
         }
       />
     </Screen>

@@ -65,7 +65,7 @@ export function MarkdownField(field: Omit<ComponentProps<typeof Field>, 'label'>
             ref={input}
             label={t('editor.body')}
             multiline
-            rows={10}
+            rows={14}
             selection={placed}
             onSelectionChange={({ nativeEvent }) => {
               caret.current = nativeEvent.selection;

@@ -1,7 +1,7 @@
 import { Linking, Pressable, View } from 'react-native';
 
 import type { Submission } from '@/core/api';
-import { isolate, useI18n } from '@/core/i18n';
+import { useI18n } from '@/core/i18n';
 import { Avatar } from '@/ui/avatar';
 import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
@@ -32,7 +32,12 @@ export function SubmissionView({ submission }: { submission: Submission }) {
           <Text variant="heading" userText>
             {author.displayName}
           </Text>
-          <Text variant="small" tone="muted">{`${isolate(courseTitle)} · ${isolate(lessonTitle)}`}</Text>
+          <Text variant="small" userText>
+            {lessonTitle}
+          </Text>
+          <Text variant="caption" tone="muted" userText>
+            {courseTitle}
+          </Text>
         </View>
       </View>
       <Quote label={t('editor.instructions')} text={instructions} />
