@@ -109,6 +109,8 @@ export function useForm<Values extends object>({
       error: errorOf(name),
       limit: isPassword(name) ? undefined : limits[name]?.max,
       onSubmit: send,
+      // Sending ends by dropping the draft, which would take along whatever was typed meanwhile.
+      readOnly: isSending,
     }),
   };
 }

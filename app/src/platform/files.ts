@@ -32,9 +32,15 @@ export async function pickVideo(): Promise<LocalFile | undefined> {
   return asset && { uri: asset.uri, size: new File(asset.uri).size, contentType: asset.mimeType ?? 'video/mp4' };
 }
 
+/** Where a file is now: iOS can move the app's folders when it updates the app. */
+export const currentUri = ({ uri }: LocalFile) =>
+  uri.includes('/draft-photos/') ? new File(draftFolder(), Paths.basename(uri)).uri : uri;
+
 /** Sends a file from disk without holding it in memory. */
 export const putFile = (url: string, file: LocalFile, transfer: Transfer): Promise<{ status: number; body: string }> =>
-  new File(file.uri).upload(url, {
+  new File(currentUri(file)).upload(url, {
+    // In the background, iOS waits for a lost network instead of failing, which suits only a long upload.
+    sessionType: file.contentType.startsWith('video/') ? 'background' : 'foreground',
     httpMethod: 'PUT',
     headers: { 'Content-Type': file.contentType },
     signal: transfer.signal,
@@ -42,5 +48,6 @@ export const putFile = (url: string, file: LocalFile, transfer: Transfer): Promi
   });
 
 export function forgetPickedFiles() {
-  if (draftFolder().exists) draftFolder().delete();
+  // The picker keeps copies of the originals in a cache folder of its own.
+  for (const folder of [draftFolder(), new Directory(Paths.cache, 'ImagePicker')]) if (folder.exists) folder.delete();
 }

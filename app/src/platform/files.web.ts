@@ -53,6 +53,7 @@ export const pickVideo: typeof native.pickVideo = async () => {
 // XMLHttpRequest, because fetch reports no progress while sending.
 export const putFile: typeof native.putFile = async (url, file, transfer) => {
   const body = await read(file.uri);
+  transfer.signal?.throwIfAborted();
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open('PUT', url);
@@ -63,5 +64,7 @@ export const putFile: typeof native.putFile = async (url, file, transfer) => {
     request.send(body);
   });
 };
+
+export const currentUri: typeof native.currentUri = (file) => file.uri;
 
 export const forgetPickedFiles = () => videos.clear();

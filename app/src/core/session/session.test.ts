@@ -7,7 +7,7 @@ import { storage } from '@/platform/storage';
 
 import { call } from '../api';
 import { privateKey } from './private-data';
-import { accountAtom, beginSession, signOut } from './session';
+import { accountAtom, beginSession, restoreSession, signOut } from './session';
 
 const realFetch = globalThis.fetch;
 const account = () => getDefaultStore().get(accountAtom);
@@ -66,4 +66,12 @@ test('signing out leaves nothing on the device and ends the token', async () => 
   expect((await storage.keys()).filter((key) => key.includes(profileId))).toEqual([]);
   expect(await credentials.proof()).toEqual({});
   await expect(call('refresh', { body: { refreshToken } })).rejects.toMatchObject({ code: 'unauthorized' });
+});
+
+test('a launch finishes a wipe that was cut short, and keeps the drafts of whoever is signed in', async () => {
+  const { profileId } = await signUpWithStaleToken();
+  const [own, leftOver] = [profileId, randomUUID()].map((owner) => privateKey(owner, 'draft/answer'));
+  await Promise.all([own, leftOver].map((key) => storage.setItem(key, '"private"')));
+  await restoreSession();
+  expect((await storage.keys()).filter((key) => key.endsWith('/draft/answer'))).toEqual([own]);
 });

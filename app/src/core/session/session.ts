@@ -7,7 +7,7 @@ import { ApiError, hasCode } from '../api/errors';
 import { send } from '../api/transport';
 import type { Tokens } from '../api/types.gen';
 import { openCache } from '../cache';
-import { forgetPrivateData } from './private-data';
+import { forgetOthers } from './private-data';
 
 const accountKey = 'account';
 const unsentSignOutKey = 'unsent-sign-out';
@@ -24,7 +24,9 @@ let refreshing: Promise<string> | undefined;
 
 /** Opens the remembered account without waiting for the network. */
 export async function restoreSession() {
-  await switchTo(await storage.getItem(accountKey));
+  const profileId = await storage.getItem(accountKey);
+  await forgetOthers(profileId);
+  await switchTo(profileId);
   if (await storage.getItem(unsentSignOutKey)) void sendSignOut();
   credentials.onChangeElsewhere(() => void storage.getItem(accountKey).then(switchTo));
 }
@@ -40,11 +42,10 @@ async function switchTo(profileId: string | null, token?: string) {
 }
 
 async function remember(profileId: string | null, token?: string) {
-  const previous = await storage.getItem(accountKey);
   await (profileId ? storage.setItem(accountKey, profileId) : storage.removeItem(accountKey));
   await switchTo(profileId, token);
-  if (previous && previous !== profileId) await forgetPrivateData(previous);
   credentials.announceChange();
+  await forgetOthers(profileId);
 }
 
 export async function beginSession(tokens: Tokens) {

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { type AssignmentImage, choosePhotos, limits } from '@/core/api';
 import { describeError, useI18n } from '@/core/i18n';
+import { currentUri } from '@/platform/files';
 import type { LocalFile } from '@/platform/local-file';
 import { Button, IconButton } from '@/ui/button';
 import { Picture } from '@/ui/picture';
@@ -32,7 +33,7 @@ export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
   const [isReading, setIsReading] = useState(false);
 
   const linkOf = (photo: Photo, size: 'url' | 'thumbnailUrl') =>
-    typeof photo === 'string' ? images.find(({ key }) => key === photo)?.[size] : photo.uri;
+    typeof photo === 'string' ? images.find(({ key }) => key === photo)?.[size] : currentUri(photo);
 
   async function add() {
     setIsReading(true);

@@ -106,7 +106,7 @@ function AssignmentForm({ lesson, instructions }: { lesson: Lesson; instructions
             photos={form.values.photos}
             images={images}
             error={form.values.photos.map((_, index) => form.errorOf(`imageKeys.${index}`)).find(Boolean)}
-            onChange={(photos) => form.set('photos', photos)}
+            onChange={form.isSending ? undefined : (photos) => form.set('photos', photos)}
           />
         </>
       ) : (

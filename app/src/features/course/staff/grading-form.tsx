@@ -37,7 +37,7 @@ export function GradingForm({ submission: { id, revision }, onReplace }: Props) 
         showToast(t(`grading.${status}.done`));
       } catch (error) {
         if (hasCode(error, 'submission_changed')) onReplace(await call('getSubmission', { id }));
-        if (!hasCode(error, 'already_graded', 'no_assignment', 'not_found')) throw error;
+        if (!hasCode(error, 'already_graded')) throw error;
         showToast(describeError(error), 'danger');
       }
       onReplace();

@@ -39,11 +39,9 @@ export function useEditor<Values extends { version: number }>(options: Parameter
     ...form,
     send,
     saveThen,
-    // Saving ends by dropping the draft, which would take along whatever was typed meanwhile.
     field: (name: Parameters<typeof form.field>[0]) => ({
       ...form.field(name),
       onSubmit: send,
-      readOnly: form.isSending,
     }),
     isOutdated: !form.isSending && form.values.version < latestVersion,
     overwrite: () => form.set('version', latestVersion),
