@@ -65,6 +65,8 @@ export async function openCache(profileId: string | null) {
   });
   const options = { queryClient, persister, buster: Constants.expoConfig?.version };
   await persistQueryClientRestore({ ...options, maxAge: keptForMs }).catch(() => undefined); // it discards a damaged cache
+  // However recent the copy, a launch asks again: the person's status may have changed.
+  void queryClient.invalidateQueries();
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
