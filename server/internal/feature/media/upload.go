@@ -78,7 +78,7 @@ func (s *Service) Receive(ctx context.Context, key string, content io.Reader) er
 }
 
 func (s *Service) keepVideo(ctx context.Context, key string, content io.Reader) (contentType string, err error) {
-	buffered := bufio.NewReaderSize(mp4.WithoutTags(content), 256<<10)
+	buffered := bufio.NewReaderSize(mp4.WithoutTags(content), sniffedBytes)
 	start, err := buffered.Peek(sniffedBytes)
 	if err != nil && !errors.Is(err, io.EOF) {
 		return "", err
