@@ -14,6 +14,7 @@ sql:
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+          - { db_type: visibility, go_type: string }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
   - engine: postgresql
@@ -44,3 +45,43 @@ sql:
     schema: migrations
     queries: internal/feature/notification/queries.sql
     gen: { go: { <<: *go, out: internal/feature/notification/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/access/queries
+    gen: { go: { <<: *go, out: internal/feature/access/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/chat/queries
+    gen: { go: { <<: *go, out: internal/feature/chat/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/moderation/queries
+    gen: { go: { <<: *go, out: internal/feature/moderation/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/feed/queries
+    gen: { go: { <<: *go, out: internal/feature/feed/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/task/queries
+    gen: { go: { <<: *go, out: internal/feature/task/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/goal/queries
+    gen: { go: { <<: *go, out: internal/feature/goal/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/contact/queries
+    gen: { go: { <<: *go, out: internal/feature/contact/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/calendar/queries
+    gen: { go: { <<: *go, out: internal/feature/calendar/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/board/queries
+    gen: { go: { <<: *go, out: internal/feature/board/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/team/queries
+    gen: { go: { <<: *go, out: internal/feature/team/store } }

@@ -1,4 +1,23 @@
 -- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- The form in which text is searched: without case, accents, Arabic vowel marks or the variants of Arabic letters.
+CREATE FUNCTION fold(raw text) RETURNS text IMMUTABLE STRICT PARALLEL SAFE
+RETURN translate(
+  replace(replace(replace(
+    regexp_replace(
+      regexp_replace(lower(normalize(raw, NFKD)), '[\u0300-\u036f\u0610-\u061a\u0640\u064b-\u065f\u0670\u200b-\u200f\u202a-\u202e\u2066-\u2069]', '', 'g'),
+      '[\s\u2010-\u2015-]+', ' ', 'g'),
+    'ß', 'ss'), 'œ', 'oe'), 'æ', 'ae'),
+  'ٱىةیکøłđı’٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹', 'ايهيكoldi''01234567890123456789');
+
+-- The LIKE pattern that finds what was typed anywhere in folded text.
+CREATE FUNCTION containing(typed text) RETURNS text IMMUTABLE STRICT PARALLEL SAFE
+RETURN '%' || regexp_replace(trim(fold(typed)), '([\\%_])', '\\\1', 'g') || '%';
+
+-- What moderation has made of something that a member wrote.
+CREATE DOMAIN visibility AS text CHECK (VALUE IN ('shown', 'review', 'hidden'));
+
 CREATE UNLOGGED TABLE throttles (
   key bytea PRIMARY KEY,
   hits int NOT NULL,
@@ -15,6 +34,8 @@ CREATE TABLE profiles (
   id uuid PRIMARY KEY,
   auth_uid uuid NOT NULL UNIQUE REFERENCES accounts ON DELETE CASCADE,
   display_name text NOT NULL,
+  search_name text NOT NULL GENERATED ALWAYS AS (fold(display_name)) STORED,
+  visibility visibility NOT NULL DEFAULT 'shown',
   avatar_key text,
   bio text NOT NULL DEFAULT '',
   language text NOT NULL CHECK (language IN ('fr', 'en', 'de', 'it', 'ar')),

@@ -113,6 +113,7 @@ CREATE TABLE reviews (
   stars int NOT NULL CHECK (stars BETWEEN 1 AND 5),
   text text NOT NULL,
   edited boolean NOT NULL DEFAULT false,
+  visibility visibility NOT NULL DEFAULT 'shown',
   created_at timestamptz NOT NULL,
   UNIQUE (profile_id, course_id)
 );

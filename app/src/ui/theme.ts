@@ -13,7 +13,7 @@ export interface UiLocale {
   formatNumber: (value: number) => string;
   formatPercent: (value: number) => string;
   words: Record<
-    'back' | 'close' | 'cancel' | 'retry' | 'loading' | 'showMore' | 'showPassword' | 'hidePassword',
+    'back' | 'close' | 'clear' | 'cancel' | 'retry' | 'loading' | 'showMore' | 'showPassword' | 'hidePassword',
     string
   >;
 }

@@ -163,7 +163,7 @@ func serve(ctx context.Context, server *app.App, listener net.Listener) error {
 		IdleTimeout: 2 * time.Minute, MaxHeaderBytes: 32 << 10,
 	}
 	var background sync.WaitGroup
-	background.Go(func() { server.SweepUntilDone(ctx) })
+	background.Go(func() { server.Run(ctx) })
 	background.Go(func() {
 		<-ctx.Done()
 		grace, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownGrace)

@@ -38,9 +38,16 @@ type call struct {
 	body     any
 }
 
-// calls says who may do what. It is written by hand, so that it checks the declared access levels.
+// callTable says who may do what. It is written by hand, so that it checks the declared access levels.
 // A body that is a function is made anew for each role.
-var calls = map[string]func(s scene) call{
+type callTable map[string]func(s scene) call
+
+var callTables = []callTable{
+	baseCalls, courseCalls, feedCalls, chatCalls, moderationCalls,
+	taskCalls, goalCalls, contactCalls, calendarCalls, boardCalls, teamCalls,
+}
+
+var baseCalls = callTable{
 	"getTeam":      func(scene) call { return call{expected: anyone} },
 	"getTeamTexts": func(scene) call { return call{anyone, "ar", nil} },
 	"setUp":        func(s scene) call { return call{outcome{409, 409, 409, 409, 409, 409, 409, 409}, nil, s.SetUpBody()} },
@@ -76,56 +83,6 @@ var calls = map[string]func(s scene) call{
 		return call{outcome{ok, 409, 409, 409, 409, 409, 409, 409}, field(s.Owner().Presign(media.Video, 99), "url"), apptest.MP4(99)}
 	},
 	"downloadFile": func(s scene) call { return call{anyone, s.Media.URL(s.member.Upload(media.Avatar)), nil} },
-
-	"listCourses":    func(scene) call { return call{expected: members} },
-	"getCourse":      func(s scene) call { return call{members, s.course().id, nil} },
-	"getLesson":      func(s scene) call { return call{members, s.course().lesson, nil} },
-	"startLesson":    func(s scene) call { return call{members, s.course().lesson, nil} },
-	"completeLesson": func(s scene) call { return call{members, s.course().lesson, nil} },
-	"submitQuiz": func(s scene) call {
-		lesson := s.course(withQuiz).lesson
-		version := field(s.member.Get("/lessons/"+lesson), "quiz").(JSON)["version"]
-		return call{members, lesson, withID(JSON{"version": version, "answers": []int{0}})}
-	},
-	"submitAssignment": func(s scene) call {
-		return call{members, s.course(withAssignment).lesson, withID(JSON{"text": "Done"})}
-	},
-	"listReviews": func(s scene) call { return call{members, s.course().id, nil} },
-	"saveReview": func(s scene) call { // the others have not started the course
-		return call{outcome{401, 403, 403, 403, ok, 409, 409, 409}, s.finishedCourse(), withID(JSON{"stars": 5})}
-	},
-	"deleteReview":     func(s scene) call { return call{members, s.finishedCourse(), nil} },
-	"listCertificates": func(scene) call { return call{expected: members} },
-	"getCertificate":   func(s scene) call { return call{holder, s.finishedCourse(), nil} },
-	"verifyCertificate": func(s scene) call {
-		return call{anyone, field(s.member.Get("/courses/"+s.finishedCourse()+"/certificate"), "serial"), nil}
-	},
-
-	"listStaffCourses": func(scene) call { return call{expected: staff} },
-	"getStaffCourse":   func(s scene) call { return call{staff, s.course().id, nil} },
-	"createCourse":     func(scene) call { return call{staff, nil, withID(JSON{"title": "New"})} },
-	"updateCourse":     func(s scene) call { return s.saveAgain("/staff/courses/", s.course().id) },
-	"reorderCourses":   func(s scene) call { return call{staff, nil, JSON{"ids": []string{s.course().id}}} },
-	"publishCourse":    func(s scene) call { return call{staff, s.course().id, nil} },
-	"unpublishCourse":  func(s scene) call { return call{staff, s.course().id, nil} },
-	"restoreCourse":    func(s scene) call { return call{staff, s.course().id, nil} },
-	"removeCourse":     func(s scene) call { return call{staff, s.course().id, nil} },
-	"getStaffLesson":   func(s scene) call { return call{staff, s.course(withQuiz).lesson, nil} },
-	"createLesson":     func(s scene) call { return call{staff, s.course().id, withID(JSON{"title": "New"})} },
-	"updateLesson":     func(s scene) call { return s.saveAgain("/staff/lessons/", s.course().lesson) },
-	"reorderLessons": func(s scene) call {
-		course := s.course()
-		return call{staff, course.id, JSON{"ids": []string{course.lesson}}}
-	},
-	"publishLesson":   func(s scene) call { return call{staff, s.draft().lesson, nil} },
-	"unpublishLesson": func(s scene) call { return call{staff, s.draft().lesson, nil} },
-	"restoreLesson":   func(s scene) call { return call{staff, s.draft().lesson, nil} },
-	"removeLesson":    func(s scene) call { return call{staff, s.draft().lesson, nil} },
-	"listSubmissions": func(scene) call { return call{expected: staff} },
-	"getSubmission":   func(s scene) call { return call{staff, s.submission(), nil} },
-	"gradeSubmission": func(s scene) call { // the second grader is told
-		return call{outcome{401, 403, 403, 403, 403, 403, ok, 409}, s.submission(), JSON{"revision": 1, "status": "graded"}}
-	},
 }
 
 var pathParameter = regexp.MustCompile(`\{\w+\}`)
@@ -139,11 +96,15 @@ func TestEveryOperationAsEveryKindOfPerson(t *testing.T) {
 		Paths map[string]map[string]struct{ OperationID string }
 	}](env.Anonymous().Get("/openapi.json"))
 
+	calls := callTable{}
+	for _, table := range callTables {
+		maps.Copy(calls, table)
+	}
 	var called []string
 	for _, pattern := range slices.Sorted(maps.Keys(document.Paths)) {
 		for method, operation := range document.Paths[pattern] {
 			id := operation.OperationID
-			if !assert.NotNil(t, calls[id], "say in calls who may use %s", id) {
+			if !assert.NotNil(t, calls[id], "say in a callTable who may use %s", id) {
 				continue
 			}
 			called = append(called, id)

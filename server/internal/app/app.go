@@ -8,32 +8,46 @@ import (
 	"log/slog"
 	"net/http"
 	"strings"
+	"sync"
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/go-chi/chi/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"ttc/internal/feature/access"
 	"ttc/internal/feature/auth"
+	"ttc/internal/feature/board"
+	"ttc/internal/feature/calendar"
+	"ttc/internal/feature/chat"
+	"ttc/internal/feature/contact"
 	"ttc/internal/feature/course"
+	"ttc/internal/feature/feed"
+	"ttc/internal/feature/goal"
 	"ttc/internal/feature/home"
 	"ttc/internal/feature/media"
 	"ttc/internal/feature/member"
+	"ttc/internal/feature/moderation"
 	"ttc/internal/feature/notification"
 	"ttc/internal/feature/points"
 	"ttc/internal/feature/settings"
+	"ttc/internal/feature/task"
+	"ttc/internal/feature/team"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/blob"
+	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/keys"
+	"ttc/internal/platform/live"
 	"ttc/internal/platform/throttle"
 	"ttc/internal/platform/webapp"
 )
 
 const (
-	sweepInterval = time.Minute
-	healthTimeout = 3 * time.Second
+	sweepInterval       = time.Minute
+	socketCheckInterval = 3 * time.Second
+	healthTimeout       = 3 * time.Second
 )
 
 // Config is what the app needs from outside.
@@ -54,6 +68,8 @@ type App struct {
 	Config
 	Handler http.Handler
 	OpenAPI *huma.OpenAPI
+	Chores  *chore.List
+	Live    *live.Hub
 
 	Settings      *settings.Service
 	Media         *media.Service
@@ -61,32 +77,73 @@ type App struct {
 	Points        *points.Service
 	Members       *member.Service
 	Auth          *auth.Service
+	Access        *access.Service
 	Courses       *course.Service
+	Feed          *feed.Service
+	Chat          *chat.Service
+	Tasks         *task.Service
+	Goals         *goal.Service
+	Contacts      *contact.Service
+	Calendar      *calendar.Service
+	Board         *board.Service
+	Team          *team.Service
+	Moderation    *moderation.Service
 }
 
 // New wires the app. It touches neither database nor disk, so an empty Config is enough for the OpenAPI document.
 func New(c Config) *App {
-	a := &App{Config: c}
+	a := &App{Config: c, Chores: &chore.List{}, Live: live.New(c.Pool, c.Log)}
 	a.Settings = settings.New(c.Pool)
 	a.Media = media.New(c.Pool, c.Clock, c.Files, c.Secret, c.PublicURL)
-	a.Notifications = notification.New(c.Pool, c.Clock)
-	a.Points = points.New(c.Pool, c.Clock)
+	a.Notifications = notification.New(c.Pool, c.Clock, a.Live)
+	a.Access = access.New(c.Pool, c.Clock, a.Media)
+	a.Points = points.New(points.Deps{Pool: c.Pool, Clock: c.Clock, Settings: a.Settings, Access: a.Access})
 	a.Members = member.New(c.Pool, c.Clock, a.Media, a.Notifications)
 	a.Auth = auth.New(c.Pool, c.Clock, c.Secret, c.PublicURL, a.Settings, a.Members)
 	a.Courses = course.New(course.Deps{
 		Pool: c.Pool, Clock: c.Clock, PublicURL: c.PublicURL,
 		Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications,
 	})
+	a.Feed = feed.New(feed.Deps{
+		Pool: c.Pool, Clock: c.Clock, Chores: a.Chores, Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications, Access: a.Access,
+	})
+	a.Chat = chat.New(chat.Deps{
+		Pool: c.Pool, Clock: c.Clock, Live: a.Live, Notifications: a.Notifications, Access: a.Access,
+	})
+	a.Tasks = task.New(task.Deps{
+		Pool: c.Pool, Clock: c.Clock, Notifications: a.Notifications, Access: a.Access,
+	})
+	a.Goals = goal.New(goal.Deps{
+		Pool: c.Pool, Clock: c.Clock,
+	})
+	a.Contacts = contact.New(contact.Deps{
+		Pool: c.Pool, Clock: c.Clock,
+	})
+	a.Calendar = calendar.New(calendar.Deps{
+		Pool: c.Pool, Clock: c.Clock, Chores: a.Chores, Settings: a.Settings, Notifications: a.Notifications, Access: a.Access,
+	})
+	a.Board = board.New(board.Deps{
+		Pool: c.Pool, Clock: c.Clock, Media: a.Media,
+	})
+	a.Team = team.New(team.Deps{
+		Pool: c.Pool, Clock: c.Clock, Settings: a.Settings, Notifications: a.Notifications, Access: a.Access, Courses: a.Courses, Tasks: a.Tasks,
+	})
+	a.Moderation = moderation.New(moderation.Deps{
+		Pool: c.Pool, Clock: c.Clock, Media: a.Media, Notifications: a.Notifications, Access: a.Access, Members: a.Members,
+	})
+	a.Chores.Add("expired data", sweepInterval, func(ctx context.Context) error {
+		return errors.Join(a.Media.Sweep(ctx), a.Auth.Sweep(ctx), throttle.New(c.Pool, c.Clock).Sweep(ctx))
+	})
+	a.Chores.Add("ended sockets", socketCheckInterval, func(ctx context.Context) error { return a.Live.CloseEnded(ctx, a.Auth.FindEnded) })
 
 	mux := api.NewMux(c.Log, strings.HasPrefix(c.PublicURL, "https:"))
 	router := api.NewRouter(mux, a.Auth.Authenticate)
-	a.Settings.Register(router)
-	a.Media.Register(router)
-	a.Notifications.Register(router)
-	a.Points.Register(router)
-	a.Members.Register(router)
-	a.Auth.Register(router)
-	a.Courses.Register(router)
+	for _, feature := range []interface{ Register(*api.Router) }{
+		a.Settings, a.Media, a.Notifications, a.Access, a.Points, a.Members, a.Auth, a.Courses,
+		a.Feed, a.Chat, a.Tasks, a.Goals, a.Contacts, a.Calendar, a.Board, a.Team, a.Moderation,
+	} {
+		feature.Register(router)
+	}
 	home.New(home.Deps{Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications}).Register(router)
 	a.addPages(mux)
 
@@ -113,21 +170,10 @@ func (a *App) addPages(mux chi.Router) {
 	})
 }
 
-// Sweep removes what has expired: files, sessions and counts of attempts. Several instances may run it at once.
-func (a *App) Sweep(ctx context.Context) error {
-	return errors.Join(a.Media.Sweep(ctx), a.Auth.Sweep(ctx), throttle.New(a.Pool, a.Clock).Sweep(ctx))
-}
-
-// SweepUntilDone sweeps now and then until ctx ends.
-func (a *App) SweepUntilDone(ctx context.Context) {
-	for ticks := time.Tick(sweepInterval); ; {
-		if err := a.Sweep(ctx); err != nil && ctx.Err() == nil {
-			a.Log.Error("cannot clear expired data", "error", err)
-		}
-		select {
-		case <-ctx.Done():
-			return
-		case <-ticks:
-		}
-	}
+// Run does the background work until ctx ends. Several instances may run it at once.
+func (a *App) Run(ctx context.Context) {
+	var running sync.WaitGroup
+	running.Go(func() { a.Chores.Run(ctx, a.Log) })
+	running.Go(func() { a.Live.Run(ctx) })
+	running.Wait()
 }

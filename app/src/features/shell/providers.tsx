@@ -20,6 +20,7 @@ export function Providers({ children }: { children: ReactNode }) {
       words: {
         back: t('common.back'),
         close: t('common.close'),
+        clear: t('common.clear'),
         cancel: t('common.cancel'),
         retry: t('common.retry'),
         loading: t('common.loading'),

@@ -1,8 +1,33 @@
 import auth from './auth.json';
+import board from './board.json';
+import calendar from './calendar.json';
+import chat from './chat.json';
 import common from './common.json';
 import course from './course.json';
 import courseStaff from './course-staff.json';
+import directory from './directory.json';
 import errors from './errors.json';
+import feed from './feed.json';
 import member from './member.json';
+import moderation from './moderation.json';
+import points from './points.json';
+import team from './team.json';
+import tools from './tools.json';
 
-export const messages = { ...common, ...errors, ...auth, ...member, ...course, ...courseStaff };
+export const messages = {
+  ...auth,
+  ...board,
+  ...calendar,
+  ...chat,
+  ...common,
+  ...course,
+  ...courseStaff,
+  ...directory,
+  ...errors,
+  ...feed,
+  ...member,
+  ...moderation,
+  ...points,
+  ...team,
+  ...tools,
+};

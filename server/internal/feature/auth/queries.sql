@@ -26,3 +26,8 @@ DELETE FROM sessions WHERE expires_at <= @now;
 SELECT p.id, p.status, p.language, p.role
 FROM sessions s JOIN profiles p ON p.auth_uid = s.account_id
 WHERE s.id = @session_id AND s.account_id = @account_id;
+
+-- name: FindEnded :many
+SELECT asked.id::uuid FROM unnest(@session_ids::uuid[]) AS asked(id) WHERE NOT EXISTS (
+  SELECT FROM sessions s JOIN profiles p ON p.auth_uid = s.account_id WHERE s.id = asked.id AND p.status = 'approved'
+);

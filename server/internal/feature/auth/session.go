@@ -135,3 +135,8 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (api.Cal
 func (s *Service) Sweep(ctx context.Context) error {
 	return s.queries.DeleteExpiredSessions(ctx, s.clock.Now())
 }
+
+// FindEnded picks out the sessions that are no longer an approved member's.
+func (s *Service) FindEnded(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
+	return s.queries.FindEnded(ctx, sessionIDs)
+}

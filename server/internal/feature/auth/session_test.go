@@ -125,7 +125,7 @@ func TestIdleSessionsExpireAndAreSwept(t *testing.T) {
 		active.Get("/me").OK()
 	}
 	idle.Get("/me").Fails(401, "unauthorized")
-	require.NoError(t, env.Sweep(t.Context()))
+	require.NoError(t, env.Chores.RunOnce(t.Context()))
 	assert.Equal(t, 1, apptest.Scalar[int](env, "SELECT count(*) FROM sessions"))
 	assert.Zero(t, apptest.Scalar[int](env, "SELECT count(*) FROM throttles"))
 }

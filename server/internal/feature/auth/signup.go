@@ -111,7 +111,7 @@ func (s *Service) enrol(ctx context.Context, address string, in NewAccount, spon
 		return identity{}, err
 	}
 	who := identity{accountID: uuid.New()}
-	err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) (err error) {
+	err = db.Transact(ctx, s.pool, func(tx pgx.Tx) (err error) {
 		if err := store.New(tx).CreateAccount(ctx, store.CreateAccountParams{ID: who.accountID, Email: email, PasswordHash: hash}); err != nil {
 			return err
 		}
@@ -129,5 +129,5 @@ func (s *Service) enrol(ctx context.Context, address string, in NewAccount, spon
 	} else if err != nil {
 		return identity{}, err
 	}
-	return who, pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return then(tx, who) })
+	return who, db.Transact(ctx, s.pool, func(tx pgx.Tx) error { return then(tx, who) })
 }

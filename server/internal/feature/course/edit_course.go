@@ -232,7 +232,7 @@ func ignoreGone(err error) error {
 }
 
 func (s *Service) reorderCourses(ctx context.Context, _ api.Caller, in *api.Body[Ordering]) error {
-	return pgx.BeginFunc(ctx, s.deps.Pool, func(tx pgx.Tx) error {
+	return db.Transact(ctx, s.deps.Pool, func(tx pgx.Tx) error {
 		q := store.New(tx)
 		positions, err := q.LockCoursePositions(ctx, in.Body.IDs)
 		if err != nil {

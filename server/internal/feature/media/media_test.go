@@ -22,6 +22,7 @@ import (
 	"ttc/internal/apptest"
 	"ttc/internal/feature/media"
 	"ttc/internal/platform/blob"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 )
 
@@ -35,7 +36,7 @@ func presign(person *apptest.Client, purpose media.Purpose, size int) media.Uplo
 
 func attach(env *apptest.Env, person *apptest.Client, purpose media.Purpose, key string) error {
 	ctx := context.Background()
-	return pgx.BeginFunc(ctx, env.Pool, func(tx pgx.Tx) error { return env.Media.Attach(ctx, tx, person.ID, purpose, key, "key") })
+	return db.Transact(ctx, env.Pool, func(tx pgx.Tx) error { return env.Media.Attach(ctx, tx, person.ID, purpose, key, "key") })
 }
 
 func storedFiles(env *apptest.Env) []string {
@@ -196,14 +197,14 @@ func TestSweepErasesWhatIsReleasedOrUnattachedForADay(t *testing.T) {
 	kept, released, abandoned := owner.Upload(media.Video), owner.Upload(media.Cover), owner.Upload(media.Cover)
 	presign(owner, media.Cover, 10)
 	require.NoError(t, errors.Join(attach(env, owner, media.Video, kept), attach(env, owner, media.Cover, released)))
-	require.NoError(t, pgx.BeginFunc(t.Context(), env.Pool, func(tx pgx.Tx) error { return env.Media.Release(t.Context(), tx, released, "") }))
+	require.NoError(t, db.Transact(t.Context(), env.Pool, func(tx pgx.Tx) error { return env.Media.Release(t.Context(), tx, released, "") }))
 	owner.Get(env.Media.ThumbnailURL(released)).Fails(404, "not_found")
 
 	env.Clock.Advance(23 * time.Hour)
-	require.NoError(t, env.Sweep(t.Context()))
+	require.NoError(t, env.Chores.RunOnce(t.Context()))
 	assert.ElementsMatch(t, []string{kept, abandoned, abandoned + ".small.jpg"}, storedFiles(env))
 	env.Clock.Advance(time.Hour)
-	require.NoError(t, env.Sweep(t.Context()))
+	require.NoError(t, env.Chores.RunOnce(t.Context()))
 	assert.Equal(t, []string{kept}, storedFiles(env))
 	assert.Equal(t, 1, apptest.Scalar[int](env, "SELECT count(*) FROM uploads"))
 }

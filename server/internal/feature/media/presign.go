@@ -26,11 +26,14 @@ const (
 	Avatar     Purpose = "avatar"
 	Cover      Purpose = "cover"
 	Assignment Purpose = "assignment"
+	Post       Purpose = "post"
 	Video      Purpose = "video"
 )
 
 // Schema implements huma.SchemaProvider.
-func (Purpose) Schema(huma.Registry) *huma.Schema { return api.Enum(Avatar, Cover, Assignment, Video) }
+func (Purpose) Schema(huma.Registry) *huma.Schema {
+	return api.Enum(Avatar, Cover, Assignment, Post, Video)
+}
 
 // kind is a family of files.
 type kind struct {
@@ -52,6 +55,7 @@ var purposes = map[Purpose]struct {
 }{
 	Avatar:     {pictures, "avatars", api.Applicant, 30},
 	Assignment: {pictures, "assignments", api.Member, 200},
+	Post:       {pictures, "posts", api.Member, 200},
 	Cover:      {pictures, "covers", api.Staff, 500},
 	Video:      {videos, "videos", api.Staff, 500},
 }

@@ -10,6 +10,7 @@ import (
 	"ttc/internal/feature/member/store"
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/page"
 )
@@ -62,11 +63,11 @@ func (s *Service) listApplicants(ctx context.Context, _ api.Caller, in *applican
 
 // Approve lets in those of ids who are pending or rejected, and leaves the others as they are.
 func (s *Service) Approve(ctx context.Context, staffID uuid.UUID, ids ...uuid.UUID) error {
-	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return s.approve(ctx, tx, staffID, ids...) })
+	return db.Transact(ctx, s.pool, func(tx pgx.Tx) error { return s.approve(ctx, tx, staffID, ids...) })
 }
 
 func (s *Service) approveOne(ctx context.Context, caller api.Caller, in *api.ByID) error {
-	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	return db.Transact(ctx, s.pool, func(tx pgx.Tx) error {
 		status, err := store.New(tx).LockStatus(ctx, in.ID)
 		if err != nil {
 			return err
@@ -88,7 +89,7 @@ func (s *Service) approve(ctx context.Context, tx pgx.Tx, staffID uuid.UUID, ids
 
 // Reject turns an applicant down, or changes the reason. Someone who was approved meanwhile is a conflict.
 func (s *Service) Reject(ctx context.Context, staffID, id uuid.UUID, reason string) error {
-	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	return db.Transact(ctx, s.pool, func(tx pgx.Tx) error {
 		queries := store.New(tx)
 		locked, err := queries.LockStatus(ctx, id)
 		if err != nil {

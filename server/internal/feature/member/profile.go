@@ -10,6 +10,7 @@ import (
 	"ttc/internal/feature/media"
 	"ttc/internal/feature/member/store"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 )
 
 // Me is a profile as its holder sees it.
@@ -56,7 +57,7 @@ func (s *Service) Update(ctx context.Context, id uuid.UUID, in ProfileInput) (Me
 	if in.Language != "" {
 		changes.Language = new(string(in.Language))
 	}
-	if err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	if err := db.Transact(ctx, s.pool, func(tx pgx.Tx) error {
 		avatarKey, err := store.New(tx).Update(ctx, changes)
 		if err != nil || in.AvatarKey == nil || *in.AvatarKey == orEmpty(avatarKey) {
 			return err

@@ -2,77 +2,51 @@
 package notification
 
 import (
+	"cmp"
 	"context"
+	"slices"
 
-	"github.com/danielgtaylor/huma/v2"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"ttc/internal/feature/notification/store"
-	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/live"
 )
 
-// Type says what happened, and so what the target is.
-type Type string
-
-// The types of notification.
-const (
-	Approval    Type = "approval"
-	Grade       Type = "grade"
-	Certificate Type = "certificate"
-	SignUp      Type = "signup"
-	Submission  Type = "submission"
-)
-
-// Outcome is how a decision went.
-type Outcome string
-
-// The outcomes of an approval and of a grade.
-const (
-	Approved Outcome = "approved"
-	Rejected Outcome = "rejected"
-	Graded   Outcome = "graded"
-	Redo     Outcome = "redo"
-)
-
-// Schema implements huma.SchemaProvider.
-func (Type) Schema(huma.Registry) *huma.Schema {
-	return api.Enum(Approval, Grade, Certificate, SignUp, Submission)
-}
-
-// Schema implements huma.SchemaProvider.
-func (Outcome) Schema(huma.Registry) *huma.Schema { return api.Enum(Approved, Rejected, Graded, Redo) }
-
-// Event is something to tell. ActorID, Subject and Outcome may be zero.
+// Event is something to tell. All but Type and TargetID may be zero.
 type Event struct {
 	Type     Type
 	TargetID uuid.UUID
+	// SourceID is the cause where that isn't the target, such as the comment behind a reply.
+	SourceID uuid.UUID
 	ActorID  uuid.UUID
-	Subject  string
-	Outcome  Outcome
+	// Subject is a title. It never holds what a member wrote in a post, comment or message.
+	Subject string
+	Outcome Outcome
 }
 
 // Service sends and lists notifications.
 type Service struct {
 	queries *store.Queries
 	clock   clock.Clock
+	live    *live.Hub
 }
 
 // New makes the Service.
-func New(pool *pgxpool.Pool, clock clock.Clock) *Service { return &Service{store.New(pool), clock} }
+func New(pool *pgxpool.Pool, clock clock.Clock, live *live.Hub) *Service {
+	return &Service{store.New(pool), clock, live}
+}
 
-// Send tells each recipient once.
+// Send tells each recipient once, except those who are kept from the actor or have reported the target.
 func (s *Service) Send(ctx context.Context, tx pgx.Tx, event Event, recipientIDs ...uuid.UUID) error {
-	params := store.SendParams{
-		RecipientIds: recipientIDs, Type: string(event.Type), TargetID: event.TargetID,
-		Subject: event.Subject, Outcome: string(event.Outcome), CreatedAt: s.clock.Now(),
+	if len(recipientIDs) == 0 {
+		return nil
 	}
-	if event.ActorID != uuid.Nil {
-		params.ActorID = &event.ActorID
-	}
-	return store.New(tx).Send(ctx, params)
+	told, err := s.insert(ctx, tx, event, recipientIDs)
+	s.hint(tx, "notification.new", told)
+	return err
 }
 
 // SendToStaff tells all staff but the actor.
@@ -84,9 +58,61 @@ func (s *Service) SendToStaff(ctx context.Context, tx pgx.Tx, event Event) error
 	return s.Send(ctx, tx, event, staff...)
 }
 
+// SendToEveryone tells all approved members but the actor. It takes as long as the team is large, so call it from a chore.
+func (s *Service) SendToEveryone(ctx context.Context, tx pgx.Tx, event Event) error {
+	members, err := store.New(tx).ListMembers(ctx, event.ActorID)
+	if err != nil {
+		return err
+	}
+	s.live.PublishAfter(tx, live.Event{Channel: live.Everyone, Name: "notification.new"})
+	_, err = s.insert(ctx, tx, event, members)
+	return err
+}
+
+func (s *Service) insert(ctx context.Context, tx pgx.Tx, event Event, recipientIDs []uuid.UUID) (told []uuid.UUID, err error) {
+	params := store.SendParams{
+		RecipientIds: recipientIDs, Type: string(event.Type), TargetID: event.TargetID, SourceID: cmp.Or(event.SourceID, event.TargetID),
+		Official: slices.Contains(official, event.Type), Subject: event.Subject, Outcome: string(event.Outcome), CreatedAt: s.clock.Now(),
+	}
+	if event.ActorID != uuid.Nil {
+		params.ActorID = &event.ActorID
+	}
+	return store.New(tx).Send(ctx, params)
+}
+
 // Settle marks as read, for everyone, what was sent about targets that have been dealt with.
 func (s *Service) Settle(ctx context.Context, tx pgx.Tx, kind Type, targetIDs ...uuid.UUID) error {
-	return store.New(tx).Settle(ctx, store.SettleParams{Type: string(kind), TargetIds: targetIDs})
+	readers, err := store.New(tx).Settle(ctx, store.SettleParams{Type: string(kind), TargetIds: targetIDs})
+	s.hint(tx, "notification.read", readers)
+	return err
+}
+
+// SettleFor marks as read what one person was sent about a target that they have now seen.
+func (s *Service) SettleFor(ctx context.Context, tx pgx.Tx, profileID uuid.UUID, kind Type, targetID uuid.UUID) error {
+	readers, err := store.New(tx).SettleFor(ctx, store.SettleForParams{ProfileID: profileID, Type: string(kind), TargetID: targetID})
+	s.hint(tx, "notification.read", readers)
+	return err
+}
+
+// Withdraw deletes the notifications of some types whose target or source is gone or hidden.
+func (s *Service) Withdraw(ctx context.Context, tx pgx.Tx, kinds []Type, ids ...uuid.UUID) error {
+	params := store.WithdrawParams{Ids: ids}
+	for _, kind := range kinds {
+		params.Types = append(params.Types, string(kind))
+	}
+	readers, err := store.New(tx).Withdraw(ctx, params)
+	s.hint(tx, "notification.read", readers)
+	return err
+}
+
+func (s *Service) hint(tx pgx.Tx, name string, profileIDs []uuid.UUID) {
+	events := make([]live.Event, len(profileIDs))
+	for i, id := range profileIDs {
+		events[i] = live.Event{Channel: live.UserChannel(id), Name: name}
+	}
+	if len(events) > 0 {
+		s.live.PublishAfter(tx, events...)
+	}
 }
 
 // UnreadCount is the number on the badge.

@@ -12,6 +12,7 @@ import (
 
 	"ttc/internal/apptest"
 	"ttc/internal/feature/notification"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/page"
 )
 
@@ -20,7 +21,7 @@ type JSON = apptest.JSON
 func TestMain(m *testing.M) { apptest.Main(m) }
 
 func send(t *testing.T, env *apptest.Env, event notification.Event, recipients ...uuid.UUID) {
-	require.NoError(t, pgx.BeginFunc(t.Context(), env.Pool, func(tx pgx.Tx) error {
+	require.NoError(t, db.Transact(t.Context(), env.Pool, func(tx pgx.Tx) error {
 		return env.Notifications.Send(t.Context(), tx, event, recipients...)
 	}))
 }
@@ -63,7 +64,7 @@ func TestStaffAreToldUntilItIsSettled(t *testing.T) {
 	env.Suspend(suspended)
 	env.Exec("DELETE FROM notifications")
 	handled := uuid.New()
-	require.NoError(t, pgx.BeginFunc(t.Context(), env.Pool, func(tx pgx.Tx) error {
+	require.NoError(t, db.Transact(t.Context(), env.Pool, func(tx pgx.Tx) error {
 		return errors.Join(
 			env.Notifications.SendToStaff(t.Context(), tx, notification.Event{Type: notification.Submission, TargetID: handled, ActorID: actor.ID}),
 			env.Notifications.SendToStaff(t.Context(), tx, notification.Event{Type: notification.Submission, TargetID: uuid.New(), ActorID: actor.ID}),

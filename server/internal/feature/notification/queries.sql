@@ -1,17 +1,41 @@
--- name: Send :exec
-INSERT INTO notifications (profile_id, type, target_id, actor_id, subject, outcome, created_at)
-SELECT p.id, @type, @target_id, sqlc.narg(actor_id), @subject, @outcome, @created_at
-FROM profiles p WHERE p.id = ANY(@recipient_ids::uuid[]);
+-- name: Send :many
+INSERT INTO notifications (profile_id, type, target_id, source_id, actor_id, official, subject, outcome, created_at)
+SELECT p.id, @type, @target_id, @source_id, sqlc.narg(actor_id), @official, @subject, @outcome, @created_at
+FROM profiles p
+WHERE p.id = ANY(@recipient_ids::uuid[])
+  AND (@official OR NOT EXISTS (SELECT FROM blocked_pairs b WHERE b.viewer_id = p.id AND b.other_id = sqlc.narg(actor_id)))
+  AND NOT EXISTS (SELECT FROM shunned_items s WHERE s.viewer_id = p.id AND s.item_id = @target_id)
+ON CONFLICT (profile_id, target_id) WHERE type = 'message' AND NOT read DO NOTHING
+RETURNING profile_id;
 
 -- name: ListStaff :many
 SELECT id FROM profiles WHERE role = 'staff' AND status = 'approved' AND id <> @except_id;
 
--- name: Settle :exec
+-- name: ListMembers :many
+SELECT id FROM profiles WHERE status = 'approved' AND id <> @except_id;
+
+-- name: Settle :many
 UPDATE notifications SET read = true WHERE id IN (
   SELECT n.id FROM notifications n
   WHERE n.type = @type AND n.target_id = ANY(@target_ids::uuid[]) AND NOT n.read
   ORDER BY n.id FOR UPDATE -- the order of ReadAll, so that the two cannot deadlock
-);
+) RETURNING profile_id;
+
+-- name: SettleFor :many
+UPDATE notifications SET read = true WHERE id IN (
+  SELECT n.id FROM notifications n
+  WHERE n.profile_id = @profile_id AND n.type = @type AND n.target_id = @target_id AND NOT n.read ORDER BY n.id FOR UPDATE
+) RETURNING profile_id;
+
+-- name: Withdraw :many
+WITH gone AS (
+  DELETE FROM notifications WHERE id IN (
+    SELECT n.id FROM notifications n
+    WHERE n.type = ANY(@types::text[]) AND (n.target_id = ANY(@ids::uuid[]) OR (n.source_id <> n.target_id AND n.source_id = ANY(@ids::uuid[])))
+    ORDER BY n.id FOR UPDATE
+  ) RETURNING profile_id, read
+)
+SELECT DISTINCT gone.profile_id FROM gone WHERE NOT gone.read;
 
 -- name: ReadAll :exec
 UPDATE notifications SET read = true WHERE id IN (
@@ -22,11 +46,11 @@ UPDATE notifications SET read = true WHERE id IN (
 UPDATE notifications SET read = true WHERE id = @id AND profile_id = @profile_id RETURNING id;
 
 -- name: CountUnread :one
-SELECT count(*) FROM notifications WHERE profile_id = @profile_id AND NOT read;
+SELECT count(*) FROM visible_notifications(@profile_id) n WHERE NOT n.read;
 
 -- name: List :many
 SELECT n.id, n.type, n.target_id, n.subject, n.outcome, n.read, n.created_at,
-  coalesce(actor.display_name, '')::text AS actor_name
-FROM notifications n LEFT JOIN profiles actor ON actor.id = n.actor_id
-WHERE n.profile_id = @profile_id AND (n.created_at, n.id) < (@before_time::timestamptz, @before_id::uuid)
+  coalesce((SELECT actor.display_name FROM visible_profiles(@profile_id) actor WHERE actor.id = n.actor_id), '')::text AS actor_name
+FROM visible_notifications(@profile_id) n
+WHERE (n.created_at, n.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY n.created_at DESC, n.id DESC LIMIT @row_limit;

@@ -12,6 +12,7 @@ import (
 
 	"ttc/internal/feature/points/store"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 )
 
@@ -54,7 +55,7 @@ func (s *Service) saveLevels(ctx context.Context, caller api.Caller, in *api.Bod
 	if err := checkLevels(in.Body.Items); err != nil {
 		return LevelList{}, err
 	}
-	if err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	if err := db.Transact(ctx, s.deps.Pool, func(tx pgx.Tx) error {
 		return replaceLevels(ctx, store.New(tx), in.Body.Items)
 	}); err != nil {
 		return LevelList{}, err

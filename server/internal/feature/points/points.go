@@ -8,7 +8,9 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"ttc/internal/feature/access"
 	"ttc/internal/feature/points/store"
+	"ttc/internal/feature/settings"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
 )
@@ -32,16 +34,23 @@ type Standing struct {
 	NextLevel *Level `json:"nextLevel,omitzero"`
 }
 
+// Deps is what the feature needs from the rest of the server.
+type Deps struct {
+	Pool     *pgxpool.Pool
+	Clock    clock.Clock
+	Settings *settings.Service
+	Access   *access.Service
+}
+
 // Service awards points and manages levels.
 type Service struct {
-	pool    *pgxpool.Pool
+	deps    Deps
 	queries *store.Queries
-	clock   clock.Clock
 }
 
 // New makes the Service.
-func New(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{pool, store.New(pool), clock}
+func New(deps Deps) *Service {
+	return &Service{deps, store.New(deps.Pool)}
 }
 
 // Register adds the operations.
@@ -55,7 +64,7 @@ func (s *Service) Register(r *api.Router) {
 // Award gives points in their cause's transaction, once for each person, reason and cause.
 func (s *Service) Award(ctx context.Context, tx pgx.Tx, profileID uuid.UUID, reason Reason, causeID uuid.UUID) error {
 	return store.New(tx).Award(ctx, store.AwardParams{
-		ProfileID: profileID, Reason: reason.name, CauseID: causeID, Amount: reason.amount, CreatedAt: s.clock.Now(),
+		ProfileID: profileID, Reason: reason.name, CauseID: causeID, Amount: reason.amount, CreatedAt: s.deps.Clock.Now(),
 	})
 }
 

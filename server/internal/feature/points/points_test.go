@@ -14,6 +14,7 @@ import (
 	"ttc/internal/feature/member"
 	"ttc/internal/feature/points"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 )
 
 type JSON = apptest.JSON
@@ -22,7 +23,7 @@ func TestMain(m *testing.M) { apptest.Main(m) }
 
 func award(env *apptest.Env, person *apptest.Client, reason points.Reason, cause uuid.UUID, outcome error) error {
 	ctx := context.Background()
-	return pgx.BeginFunc(ctx, env.Pool, func(tx pgx.Tx) error {
+	return db.Transact(ctx, env.Pool, func(tx pgx.Tx) error {
 		return errors.Join(env.Points.Award(ctx, tx, person.ID, reason, cause), outcome)
 	})
 }

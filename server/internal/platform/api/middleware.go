@@ -104,7 +104,7 @@ func refuseUnstorableURLs(next http.Handler) http.Handler {
 func compressJSON(next http.Handler) http.Handler {
 	compressed := gzhttp.GzipHandler(next)
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		if strings.HasPrefix(r.URL.Path, "/files/") || strings.HasPrefix(r.URL.Path, "/app/") {
+		if strings.HasPrefix(r.URL.Path, "/files/") || strings.HasPrefix(r.URL.Path, "/app/") || r.URL.Path == "/ws" {
 			next.ServeHTTP(w, r)
 			return
 		}

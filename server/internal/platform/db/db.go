@@ -80,11 +80,37 @@ func Migrate(ctx context.Context, pool *pgxpool.Pool, migrations fs.FS) error {
 // InTx runs fn in a transaction and gives its result once that has committed.
 func InTx[T any](ctx context.Context, pool *pgxpool.Pool, fn func(pgx.Tx) (T, error)) (T, error) {
 	var result T
-	err := pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) (err error) {
+	err := Transact(ctx, pool, func(tx pgx.Tx) (err error) {
 		result, err = fn(tx)
 		return err
 	})
 	return result, err
+}
+
+type watchedTx struct {
+	pgx.Tx
+	afterCommit []func()
+}
+
+// Transact runs fn in a transaction, and then what AfterCommit was given.
+func Transact(ctx context.Context, pool *pgxpool.Pool, fn func(pgx.Tx) error) error {
+	var watched watchedTx
+	if err := pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error {
+		watched.Tx = tx
+		return fn(&watched)
+	}); err != nil {
+		return err
+	}
+	for _, then := range watched.afterCommit {
+		then()
+	}
+	return nil
+}
+
+// AfterCommit runs fn once tx, which comes from InTx or Transact, has committed. A crash in between loses it.
+func AfterCommit(tx pgx.Tx, fn func()) {
+	watched := tx.(*watchedTx)
+	watched.afterCommit = append(watched.afterCommit, fn)
 }
 
 // Violates tells whether err comes from the named constraint.

@@ -1,0 +1,2 @@
+export { CommunityTabs } from './community-tabs';
+export { openProfile, PersonAvatar, useNameOf } from './people';

@@ -1,0 +1,108 @@
+// Package access decides what members see of each other: blocks, reported items and the word list.
+// The definition of "visible to me" is in SQL, as can_see.
+package access
+
+import (
+	"context"
+
+	"github.com/danielgtaylor/huma/v2"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"ttc/internal/feature/access/store"
+	"ttc/internal/feature/media"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/clock"
+)
+
+// Visibility is what moderation has made of an item. Unless it is Shown, its author alone sees it.
+type Visibility string
+
+// The visibilities.
+const (
+	Shown       Visibility = "shown"
+	UnderReview Visibility = "review"
+	Hidden      Visibility = "hidden"
+)
+
+// Schema implements huma.SchemaProvider.
+func (Visibility) Schema(huma.Registry) *huma.Schema { return api.Enum(Shown, UnderReview, Hidden) }
+
+// Kind is a kind of content that can be reported.
+type Kind string
+
+// The kinds of content.
+const (
+	Post    Kind = "post"
+	Comment Kind = "comment"
+	Review  Kind = "review"
+	Message Kind = "message"
+	Profile Kind = "profile"
+)
+
+// Schema implements huma.SchemaProvider.
+func (Kind) Schema(huma.Registry) *huma.Schema {
+	return api.Enum(Post, Comment, Review, Message, Profile)
+}
+
+// Item is a piece of content as moderation needs it.
+type Item struct {
+	Kind         Kind
+	ID, AuthorID uuid.UUID
+	// ParentID is where the item is read: a comment's post, a review's course or a message's conversation.
+	ParentID       uuid.UUID
+	Text, ImageKey string
+	Visibility     Visibility
+}
+
+// Content is one kind of content, offered to moderation by the feature that owns it.
+type Content interface {
+	// Lock gives an item whatever its visibility, or pgx.ErrNoRows, and holds it until tx ends.
+	Lock(ctx context.Context, tx pgx.Tx, id uuid.UUID) (Item, error)
+	IsVisibleTo(ctx context.Context, tx pgx.Tx, id, viewerID uuid.UUID) (bool, error)
+	// SetVisibility changes a locked item, and with it points, counts and notifications.
+	SetVisibility(ctx context.Context, tx pgx.Tx, item Item, to Visibility) error
+	// HideAllBy hides everything of this kind that one member wrote.
+	HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error
+}
+
+// Person is someone shown beside what they wrote or did. Without a name, their profile is not visible to the reader.
+type Person struct {
+	ID          uuid.UUID `json:"id" format:"uuid"`
+	DisplayName string    `json:"displayName,omitzero" doc:"Absent when the profile is blocked, reported or hidden."`
+	AvatarURL   string    `json:"avatarUrl,omitzero"`
+	IsStaff     bool      `json:"isStaff,omitzero"`
+}
+
+// Service manages blocks and the word list.
+type Service struct {
+	pool    *pgxpool.Pool
+	queries *store.Queries
+	clock   clock.Clock
+	media   *media.Service
+
+	// Hold puts an item that matched the word list in the queue of reports. Moderation sets it.
+	Hold func(ctx context.Context, tx pgx.Tx, item Item, phrases []string) error
+}
+
+// New makes the Service.
+func New(pool *pgxpool.Pool, clock clock.Clock, media *media.Service) *Service {
+	return &Service{
+		pool: pool, queries: store.New(pool), clock: clock, media: media,
+		Hold: func(context.Context, pgx.Tx, Item, []string) error { return nil },
+	}
+}
+
+// PersonOf builds a Person from the columns of a LEFT JOIN on visible_profiles.
+func (s *Service) PersonOf(id uuid.UUID, displayName, avatarKey, role string) Person {
+	return Person{id, displayName, s.media.ThumbnailURL(avatarKey), role == "staff"}
+}
+
+// Register adds the operations.
+func (s *Service) Register(r *api.Router) {
+	api.Handle(r, api.Op{ID: "listBlocks", Route: "GET /blocks", Access: api.Member, Summary: "List whom I have blocked, latest first"},
+		s.listBlocks)
+	api.HandleEmpty(r, api.Op{ID: "block", Route: "PUT /blocks/{id}", Access: api.Member, Summary: "Block a member"}, s.block)
+	api.HandleEmpty(r, api.Op{ID: "unblock", Route: "DELETE /blocks/{id}", Access: api.Member, Summary: "Lift my block"}, s.unblock)
+}

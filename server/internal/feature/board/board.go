@@ -1,0 +1,25 @@
+// Package board is not written yet.
+package board
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"ttc/internal/feature/media"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/clock"
+)
+
+// Deps is what the feature needs from the rest of the server.
+type Deps struct {
+	Pool  *pgxpool.Pool
+	Clock clock.Clock
+	Media *media.Service
+}
+
+// Service is the feature.
+type Service struct{ deps Deps }
+
+// New makes the Service.
+func New(deps Deps) *Service { return &Service{deps} }
+
+// Register adds the operations.
+func (s *Service) Register(*api.Router) {}

@@ -1,0 +1,29 @@
+// Package chat is not written yet.
+package chat
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"ttc/internal/feature/access"
+	"ttc/internal/feature/notification"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/clock"
+	"ttc/internal/platform/live"
+)
+
+// Deps is what the feature needs from the rest of the server.
+type Deps struct {
+	Pool          *pgxpool.Pool
+	Clock         clock.Clock
+	Live          *live.Hub
+	Notifications *notification.Service
+	Access        *access.Service
+}
+
+// Service is the feature.
+type Service struct{ deps Deps }
+
+// New makes the Service.
+func New(deps Deps) *Service { return &Service{deps} }
+
+// Register adds the operations.
+func (s *Service) Register(*api.Router) {}

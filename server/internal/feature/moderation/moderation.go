@@ -1,0 +1,31 @@
+// Package moderation is not written yet.
+package moderation
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"ttc/internal/feature/access"
+	"ttc/internal/feature/media"
+	"ttc/internal/feature/member"
+	"ttc/internal/feature/notification"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/clock"
+)
+
+// Deps is what the feature needs from the rest of the server.
+type Deps struct {
+	Pool          *pgxpool.Pool
+	Clock         clock.Clock
+	Media         *media.Service
+	Notifications *notification.Service
+	Access        *access.Service
+	Members       *member.Service
+}
+
+// Service is the feature.
+type Service struct{ deps Deps }
+
+// New makes the Service.
+func New(deps Deps) *Service { return &Service{deps} }
+
+// Register adds the operations.
+func (s *Service) Register(*api.Router) {}
