@@ -63,8 +63,11 @@ func (s *Service) Receive(ctx context.Context, key string, content io.Reader) er
 		return err
 	}
 	keep := s.keepPicture
-	if Purpose(purpose) == Video {
+	switch Purpose(purpose) {
+	case Video:
 		keep = s.keepVideo
+	case BoardPDF:
+		keep = s.keepPDF
 	}
 	contentType, err := keep(ctx, key, content)
 	if err != nil {
