@@ -3,6 +3,7 @@
 export interface Schema {
   $ref?: string;
   type?: string | string[];
+  format?: string;
   description?: string;
   enum?: (string | number)[];
   properties?: Record<string, Schema>;
@@ -45,10 +46,12 @@ export interface Operation {
   path: string;
   access: string;
   summary?: string;
-  /** Path and query parameters side by side, and the JSON body under `body`. */
+  /** Path and query parameters side by side, and the JSON or file body under `body`. */
   input: Schema;
   /** The name of the reply's schema, unless the reply is empty. */
   output?: string;
+  /** Whether the body or the reply is a file. */
+  file?: 'sent' | 'received';
 }
 
 export interface Contract {
@@ -83,16 +86,24 @@ export function readContract(document: Document): Contract {
       summary: raw.summary,
       input: inputOf(raw),
       output: outputOf(raw),
+      file: fileOf(raw),
     }))
     .sort((a, b) => (a.id < b.id ? -1 : 1));
   return { schemas, operations };
 }
 
 const jsonSchemaOf = (payload?: Payload) => payload?.content?.['application/json']?.schema;
+const fileSchemaOf = (payload?: Payload) => payload?.content?.['application/octet-stream']?.schema;
+const successOf = (raw: RawOperation) => Object.entries(raw.responses).find(([status]) => status.startsWith('2'))?.[1];
+
+function fileOf(raw: RawOperation): Operation['file'] {
+  if (fileSchemaOf(raw.requestBody)) return 'sent';
+  return fileSchemaOf(successOf(raw)) && 'received';
+}
 
 function inputOf(raw: RawOperation): Schema {
   const fields = (raw.parameters ?? []).filter((parameter) => ['path', 'query'].includes(parameter.in));
-  const body = jsonSchemaOf(raw.requestBody);
+  const body = jsonSchemaOf(raw.requestBody) ?? fileSchemaOf(raw.requestBody);
   if (body) fields.push({ name: 'body', in: 'body', required: raw.requestBody?.required, schema: body });
   return {
     type: 'object',
@@ -102,8 +113,7 @@ function inputOf(raw: RawOperation): Schema {
 }
 
 function outputOf(raw: RawOperation): string | undefined {
-  const success = Object.entries(raw.responses).find(([status]) => status.startsWith('2'));
-  const schema = jsonSchemaOf(success?.[1]);
+  const schema = jsonSchemaOf(successOf(raw));
   if (!schema) return undefined;
   if (!schema.$ref) throw new Error(`${raw.operationId} must answer with a named struct, so that it can gain fields.`);
   return referencedName(schema.$ref);

@@ -1,5 +1,7 @@
 import { ERROR_SCHEMA, mapValues, referencedName, typesOf, type Contract, type Schema } from './openapi.ts';
 
+const BYTES = 'Uint8Array<ArrayBuffer>';
+
 const docComment = (text?: string) => (text ? `/** ${text.replaceAll('*/', '* /')} */\n` : '');
 
 function typeOf(schema: Schema): string {
@@ -15,6 +17,7 @@ function typeOf(schema: Schema): string {
 
 function singleType(type: string, schema: Schema): string {
   if (type === 'null') return type;
+  if (schema.format === 'binary') return BYTES;
   if (schema.enum) return schema.enum.map((value) => JSON.stringify(value)).join(' | ');
   if (type === 'array') return `(${typeOf(schema.items ?? {})})[]`;
   if (type === 'object') return objectType(schema);
@@ -33,8 +36,8 @@ function objectType(schema: Schema): string {
 
 export function typesSource({ schemas, operations }: Contract): string {
   const signatures = operations.map(
-    ({ id, summary, input, output }) =>
-      `${docComment(summary)}${id}: {\ninput: ${objectType(input)};\noutput: ${output ?? 'void'};\n};`,
+    ({ id, summary, input, output, file }) =>
+      `${docComment(summary)}${id}: {\ninput: ${objectType(input)};\noutput: ${file === 'received' ? BYTES : (output ?? 'void')};\n};`,
   );
   return [
     ...[...schemas].map(

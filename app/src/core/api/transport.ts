@@ -9,6 +9,7 @@ export type Input<Id extends OperationId> = Operations[Id]['input'];
 export type Output<Id extends OperationId> = Operations[Id]['output'];
 
 const timeoutMs = 10_000;
+const fileTimeoutMs = 200_000;
 
 /** arktype is large, so it loads beside the first request instead of before the first paint. */
 export const loadValidators = () =>
@@ -28,11 +29,14 @@ function addressOf(template: string, params: Record<string, string | number | bo
   return serverUrl + path + (search && `?${search}`);
 }
 
-async function exchange(url: string, init: RequestInit) {
+async function exchange(url: string, init: RequestInit, file?: 'sent' | 'received') {
   const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), timeoutMs);
+  const timer = setTimeout(() => timeout.abort(), file ? fileTimeoutMs : timeoutMs);
   try {
     const response = await fetch(url, { ...init, signal: timeout.signal });
+    // Read as text, a file would lose its byte order mark.
+    if (file === 'received' && response.ok)
+      return { response, text: '', bytes: new Uint8Array(await response.arrayBuffer()) };
     return { response, text: await response.text() };
   } catch {
     throw new ApiError({ code: 'unreachable' });
@@ -47,21 +51,24 @@ export async function send<Id extends OperationId>(
   input: Input<Id>,
   accessToken?: string,
 ): Promise<Output<Id>> {
-  const operation: { method: string; path: string; output?: string } = operations[id];
+  const operation: { method: string; path: string; output?: string; file?: 'sent' | 'received' } = operations[id];
   const { body, ...params } = input as { body?: unknown };
   const headers: Record<string, string> = { Accept: 'application/json' };
-  if (body) headers['Content-Type'] = 'application/json';
+  const isFile = operation.file === 'sent';
+  const content = isFile ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body);
+  if (body) headers['Content-Type'] = isFile ? 'application/octet-stream' : 'application/json';
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
 
-  const [{ response, text }, { matchesSchema }] = await Promise.all([
-    exchange(addressOf(operation.path, params), { method: operation.method, headers, body: JSON.stringify(body) }),
+  const [{ response, text, bytes }, { matchesSchema }] = await Promise.all([
+    exchange(addressOf(operation.path, params), { method: operation.method, headers, body: content }, operation.file),
     loadValidators(),
   ]);
   if (!response.ok) throw ApiError.fromReply(response.status, text);
-  if (!operation.output) return undefined;
+  if (bytes && response.headers.has('Content-Disposition')) return bytes;
+  if (!operation.output && !bytes) return undefined;
   try {
     const data: unknown = JSON.parse(text);
-    if (matchesSchema(operation.output, data)) return data as Output<Id>;
+    if (operation.output && matchesSchema(operation.output, data)) return data as Output<Id>;
   } catch {
     // Not JSON, such as a hotel network's sign-in page.
   }

@@ -29,6 +29,8 @@ type Op struct {
 	Route   string // such as "GET /courses/{id}"
 	Access  Access
 	Summary string
+
+	movesFile bool
 }
 
 // None is the input of an operation that takes nothing.
@@ -153,7 +155,7 @@ func (r *Router) describe(op Op) huma.Operation {
 		OperationID: op.ID, Method: method, Path: path, Summary: op.Summary,
 		MaxBodyBytes: maxBodyBytes, BodyReadTimeout: bodyReadTimeout,
 		Extensions:  map[string]any{"x-access": op.Access},
-		Middlewares: huma.Middlewares{r.guard(op.Access)},
+		Middlewares: huma.Middlewares{r.guard(op)},
 	}
 	if op.Access != Public {
 		described.Security = []map[string][]string{{"bearer": {}}}
@@ -162,15 +164,22 @@ func (r *Router) describe(op Op) huma.Operation {
 }
 
 // guard runs before the input is read, so a refused caller learns nothing from validation.
-func (r *Router) guard(access Access) func(huma.Context, func(huma.Context)) {
+func (r *Router) guard(op Op) func(huma.Context, func(huma.Context)) {
 	return func(hc huma.Context, next func(huma.Context)) {
 		req, w := humachi.Unwrap(hc)
-		ctx, cancel := context.WithTimeout(req.Context(), requestTimeout)
+		timeout := requestTimeout
+		if op.movesFile {
+			timeout += fileTimeout
+		}
+		ctx, cancel := context.WithTimeout(req.Context(), timeout)
 		defer cancel()
-		caller, err := r.admit(ctx, req, access)
+		caller, err := r.admit(ctx, req, op.Access)
 		if err != nil {
 			WriteError(w, req, err)
 			return
+		}
+		if op.movesFile {
+			extendDeadlines(w)
 		}
 		w.Header().Set("Cache-Control", "no-store")
 		next(huma.WithContext(hc, context.WithValue(ctx, exchangeKey{}, &exchange{caller, req, w})))
