@@ -2,6 +2,8 @@ import { shareAsync } from 'expo-sharing';
 import type { HostInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { saveFile } from './documents';
+
 /** Whether `shareView` saves a file rather than opening the share sheet. */
 export const sharesByDownload: boolean = false;
 
@@ -14,3 +16,9 @@ export async function shareView(view: HostInstance, title: string) {
     dialogTitle: title,
   });
 }
+
+/** Whether `shareFile` saves the file rather than opening the share sheet. */
+export const sharesFilesByDownload: boolean = false;
+
+export const shareFile = (name: string, contentType: string, content: Uint8Array<ArrayBuffer>) =>
+  saveFile(name, contentType, content);
