@@ -85,3 +85,7 @@ sql:
     schema: migrations
     queries: internal/feature/team/queries
     gen: { go: { <<: *go, out: internal/feature/team/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/directory/queries
+    gen: { go: { <<: *go, out: internal/feature/directory/store } }

@@ -49,6 +49,8 @@ CREATE TABLE profiles (
   approved_at timestamptz
 );
 CREATE INDEX ON profiles (sponsor_id);
+CREATE INDEX ON profiles (left(search_name, 40), id) WHERE status = 'approved';
+CREATE INDEX ON profiles USING gin (search_name gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX ON profiles (status, created_at, id) WHERE status <> 'approved';
 CREATE INDEX ON profiles (id) WHERE role = 'staff';
 
@@ -67,4 +69,13 @@ CREATE TABLE team (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
   name text NOT NULL,
   time_zone text NOT NULL
+);
+
+-- A language without a row has the texts that ship with the server.
+CREATE TABLE team_texts (
+  language text PRIMARY KEY,
+  rules text NOT NULL,
+  privacy text NOT NULL,
+  contact text NOT NULL,
+  revision int NOT NULL
 );

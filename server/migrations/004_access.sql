@@ -36,7 +36,26 @@ CREATE FUNCTION visible_profiles(viewer uuid) RETURNS SETOF profiles LANGUAGE sq
   SELECT p.* FROM profiles p, sight(viewer) s WHERE can_see(viewer, s.blocked, s.shunned, p.id, p.id, p.visibility)
 $$;
 
+CREATE FUNCTION words_of(raw text) RETURNS text IMMUTABLE STRICT PARALLEL SAFE
+RETURN ' ' || trim(regexp_replace(fold(raw), '[^[:alnum:]]+', ' ', 'g')) || ' ';
+
+-- A phrase matches whole words. A final * allows any ending, and Arabic, which joins small words to the next, any beginning.
 CREATE TABLE watched_words (
-  phrase text NOT NULL,
-  pattern text PRIMARY KEY
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  phrase text NOT NULL CONSTRAINT watched_words_hold_words CHECK (length(words_of(phrase)) > 3),
+  pattern text NOT NULL UNIQUE GENERATED ALWAYS AS (
+    CASE WHEN phrase ~ '^[\u0600-\u06ff]' THEN '%' ELSE '% ' END || trim(words_of(phrase)) || CASE WHEN phrase LIKE '%*' THEN '%' ELSE ' %' END
+  ) STORED
 );
+INSERT INTO watched_words (phrase) SELECT unnest(ARRAY[
+  'revenu garanti', 'revenus garantis', 'gains garantis', 'devenir riche', 'devenez riche', 'argent facile', 'liberté financière',
+  'revenu passif', 'revenus passifs', 'quittez votre emploi', 'guérit', 'guérissent', 'remède miracle', 'perte de poids garantie',
+  'guaranteed income', 'guaranteed earnings', 'get rich', 'easy money', 'financial freedom', 'passive income', 'quit your job',
+  'cures', 'miracle cure', 'heals', 'guaranteed weight loss',
+  'garantiertes Einkommen', 'garantierter Verdienst', 'schnell reich', 'leichtes Geld', 'finanzielle Freiheit', 'passives Einkommen',
+  'kündige deinen Job', 'heilt', 'Wundermittel', 'garantiert abnehmen',
+  'guadagno garantito', 'guadagni garantiti', 'diventare ricc*', 'soldi facili', 'libertà finanziaria', 'rendita passiva',
+  'lascia il tuo lavoro', 'guarisce', 'cura miracolosa', 'dimagrimento garantito',
+  'دخل مضمون', 'ربح مضمون', 'أرباح مضمونة', 'ثراء سريع', 'الثراء السريع', 'حرية مالية', 'الحرية المالية', 'دخل سلبي',
+  'اترك وظيفتك', 'يشفي', 'يعالج السرطان', 'يعالج السكري', 'علاج سحري'
+]);

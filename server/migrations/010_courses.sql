@@ -122,13 +122,24 @@ CREATE INDEX ON reviews (course_id, created_at, id);
 -- A trigger keeps the totals, so that they also follow reviews that go with a deleted account.
 -- +goose StatementBegin
 CREATE FUNCTION total_reviews() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  gained int = CASE WHEN NEW.visibility = 'shown' THEN NEW.stars ELSE 0 END;
+  lost int = CASE WHEN OLD.visibility = 'shown' THEN OLD.stars ELSE 0 END;
 BEGIN
   UPDATE courses
-  SET review_count = review_count + CASE TG_OP WHEN 'INSERT' THEN 1 WHEN 'DELETE' THEN -1 ELSE 0 END,
-      review_stars = review_stars + coalesce(NEW.stars, 0) - coalesce(OLD.stars, 0)
+  SET review_count = review_count + sign(gained) - sign(lost), review_stars = review_stars + gained - lost
   WHERE id = coalesce(NEW.course_id, OLD.course_id);
   RETURN NULL;
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER total_reviews AFTER INSERT OR DELETE OR UPDATE OF stars ON reviews
+CREATE TRIGGER total_reviews AFTER INSERT OR DELETE OR UPDATE OF stars, visibility ON reviews
 FOR EACH ROW EXECUTE FUNCTION total_reviews();
+
+CREATE FUNCTION visible_reviews(viewer uuid) RETURNS SETOF reviews LANGUAGE sql STABLE AS $$
+  SELECT r.* FROM reviews r, sight(viewer) s WHERE can_see(viewer, s.blocked, s.shunned, r.id, r.profile_id, r.visibility)
+$$;
+
+-- The reviews that count in a course's totals and not for this viewer.
+CREATE FUNCTION unseen_reviews(viewer uuid) RETURNS SETOF reviews LANGUAGE sql STABLE AS $$
+  SELECT r.* FROM reviews r, sight(viewer) s WHERE r.visibility = 'shown' AND (r.profile_id = ANY(s.blocked) OR r.id = ANY(s.shunned))
+$$;

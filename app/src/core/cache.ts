@@ -10,12 +10,11 @@ import { hasCode } from './api/errors';
 import type { OperationId } from './api/transport';
 import { privateKey } from './session/private-data';
 
-/** What may be written to disk. Staff queues hold other people's data and stay in memory. */
-const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
+/** Reads that hold nothing that another member wrote. */
+const impersonal: OperationId[] = [
   'getMe',
   'getTeam',
   'getTeamTexts',
-  'getHome',
   'getBadges',
   'listCourses',
   'getCourse',
@@ -23,7 +22,16 @@ const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
   'getCertificate',
   'listCertificates',
   'listLevels',
+];
+
+/** What may be written to disk. Staff queues hold other people's data and stay in memory. */
+const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
+  ...impersonal,
+  'getHome',
   'listNotifications',
+  'listConversations',
+  'getConversation',
+  'listMessages',
 ]);
 
 // Under the 24.8 days that a timer can count.
@@ -47,6 +55,13 @@ export const queryClient: QueryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** After a block or a report, screens out of view must not show the hidden thing once more from the cache. */
+export const forgetOtherPeople = () =>
+  queryClient.resetQueries({
+    type: 'inactive',
+    predicate: ({ queryKey }) => !impersonal.includes(queryKey[0] as OperationId),
+  });
 
 let closeCache: (() => void) | undefined;
 

@@ -1,26 +1,15 @@
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { type ReactNode, useMemo } from 'react';
-import { Linking, Platform, Text as Span, View } from 'react-native';
+import { Text as Span, View } from 'react-native';
 
 import { faces } from '@/platform/fonts';
 
 import { readsRightToLeft } from './characters';
+import { Link } from './link';
 import { Text } from './text';
 import { cx, useUiLocale } from './theme';
 
 const isSafeLink = (href: string) => /^(https:\/\/|mailto:)/i.test(href);
-
-function Link({ href, children }: { href: string; children: ReactNode }) {
-  const opening =
-    Platform.OS === 'web'
-      ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-      : { onPress: () => void Linking.openURL(href).catch(console.warn) };
-  return (
-    <Span role="link" className="text-accent underline" {...opening}>
-      {children}
-    </Span>
-  );
-}
 
 /** Nothing is read as HTML, and a picture is only a link: showing it would tell its host who is reading. */
 function inline(tokens: Token[]): ReactNode[] {

@@ -22,6 +22,7 @@ import (
 	"ttc/internal/feature/chat"
 	"ttc/internal/feature/contact"
 	"ttc/internal/feature/course"
+	"ttc/internal/feature/directory"
 	"ttc/internal/feature/feed"
 	"ttc/internal/feature/goal"
 	"ttc/internal/feature/home"
@@ -102,7 +103,7 @@ func New(c Config) *App {
 	a.Auth = auth.New(c.Pool, c.Clock, c.Secret, c.PublicURL, a.Settings, a.Members)
 	a.Courses = course.New(course.Deps{
 		Pool: c.Pool, Clock: c.Clock, PublicURL: c.PublicURL,
-		Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications,
+		Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications, Access: a.Access,
 	})
 	a.Feed = feed.New(feed.Deps{
 		Pool: c.Pool, Clock: c.Clock, Chores: a.Chores, Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications, Access: a.Access,
@@ -129,7 +130,10 @@ func New(c Config) *App {
 		Pool: c.Pool, Clock: c.Clock, Settings: a.Settings, Notifications: a.Notifications, Access: a.Access, Courses: a.Courses, Tasks: a.Tasks,
 	})
 	a.Moderation = moderation.New(moderation.Deps{
-		Pool: c.Pool, Clock: c.Clock, Media: a.Media, Notifications: a.Notifications, Access: a.Access, Members: a.Members,
+		Pool: c.Pool, Clock: c.Clock, Media: a.Media, Notifications: a.Notifications, Access: a.Access, Members: a.Members, Auth: a.Auth,
+		Content: map[access.Kind]access.Content{
+			access.Review: a.Courses.Reviews(), access.Message: a.Chat.Messages(), access.Profile: a.Members.Profiles(),
+		},
 	})
 	a.Chores.Add("expired data", sweepInterval, func(ctx context.Context) error {
 		return errors.Join(a.Media.Sweep(ctx), a.Auth.Sweep(ctx), throttle.New(c.Pool, c.Clock).Sweep(ctx))
@@ -141,10 +145,12 @@ func New(c Config) *App {
 	for _, feature := range []interface{ Register(*api.Router) }{
 		a.Settings, a.Media, a.Notifications, a.Access, a.Points, a.Members, a.Auth, a.Courses,
 		a.Feed, a.Chat, a.Tasks, a.Goals, a.Contacts, a.Calendar, a.Board, a.Team, a.Moderation,
+		directory.New(directory.Deps{Pool: c.Pool, Points: a.Points, Access: a.Access}),
 	} {
 		feature.Register(router)
 	}
-	home.New(home.Deps{Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications}).Register(router)
+	home.New(home.Deps{Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications, Chat: a.Chat, Moderation: a.Moderation}).Register(router)
+	mux.Get("/ws", a.Live.Handler(live.Gate{Authenticate: a.Auth.Authenticate, MayJoin: a.Chat.MayJoin}))
 	a.addPages(mux)
 
 	a.Handler, a.OpenAPI = mux, router.OpenAPI()

@@ -15,7 +15,7 @@ var tiers = [][]string{
 	{"internal/platform", "migrations"},
 	{"internal/feature/settings", "internal/feature/media", "internal/feature/notification", "internal/feature/points", "internal/feature/member", "internal/feature/access"},
 	{
-		"internal/feature/auth", "internal/feature/course", "internal/feature/feed", "internal/feature/chat",
+		"internal/feature/auth", "internal/feature/course", "internal/feature/feed", "internal/feature/chat", "internal/feature/directory",
 		"internal/feature/calendar", "internal/feature/board", "internal/feature/task", "internal/feature/goal", "internal/feature/contact",
 	},
 	{"internal/feature/team", "internal/feature/moderation", "internal/feature/home"},

@@ -10,6 +10,10 @@ export function formatterFor(locale: string) {
     /** Takes 33 for 33%. */
     percent: (value: number) => percents.format(value / 100),
     date: (iso: string) => read(iso).toLocaleString(DateTime.DATE_FULL),
+    shortDate: (iso: string) => read(iso).toLocaleString({ day: 'numeric', month: 'short' }),
+    day: (iso: string) => read(iso).toLocaleString({ weekday: 'long', day: 'numeric', month: 'long' }),
+    month: (iso: string) => read(iso).toLocaleString({ month: 'long', year: 'numeric' }),
+    time: (iso: string) => read(iso).toLocaleString(DateTime.TIME_SIMPLE),
     dateTime: (iso: string) => read(iso).toLocaleString(DateTime.DATETIME_MED),
     /** "3 hours ago". A server clock that runs ahead of the device never puts it in the future. */
     ago: (iso: string) => DateTime.min(read(iso), DateTime.now().minus({ seconds: 1 })).toRelative({ locale }) ?? '',

@@ -1,6 +1,6 @@
 import { type Href, router, useFocusEffect, useSegments } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactNode, useCallback, useState } from 'react';
+import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,13 +17,22 @@ export interface FrameProps {
   title: string;
   /** Shows a Back button. It leads here when the screen was opened by its address. */
   back?: Href;
+  /** Before the title. */
+  leading?: ReactNode;
   actions?: ReactNode;
+  /** The second pane of a wide window, beside the screen's main part. */
+  isPane?: boolean;
   footer?: ReactNode;
   width?: keyof typeof widths;
   children?: ReactNode;
 }
 
 export const columnOf = (width: FrameProps['width'] = 'column') => cx('w-full self-center px-4 lg:px-8', widths[width]);
+
+/** What the shell adds to the header of each tab. */
+export const TabActionContext = createContext<ReactNode>(null);
+
+export const goBack = (otherwise: Href) => (router.canGoBack() ? router.back() : router.replace(otherwise));
 
 /** Pull to refresh, on phones. A browser has its own. */
 export function useRefreshControl() {
@@ -36,8 +45,9 @@ export function useRefreshControl() {
 }
 
 /** The header and footer of a screen, clear of the system's bars and the keyboard. */
-export function Frame({ title, back, actions, footer, width, children }: FrameProps) {
+export function Frame({ title, back, leading, actions, isPane, footer, width, children }: FrameProps) {
   const { words } = useUiLocale();
+  const tabAction = use(TabActionContext);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isAboveTabs = (useSegments() as string[]).includes('(tabs)') && !isWide;
@@ -46,7 +56,8 @@ export function Frame({ title, back, actions, footer, width, children }: FramePr
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View
-        role="main"
+        role={isPane ? 'region' : 'main'}
+        aria-label={isPane ? title : undefined}
         className="flex-1 bg-ground"
         style={{
           paddingTop: insets.top,
@@ -57,17 +68,13 @@ export function Frame({ title, back, actions, footer, width, children }: FramePr
         <View className={cx(columnOf(width), 'min-h-16 flex-row items-center gap-1 py-2', isWide && 'mt-5')}>
           {back ? (
             <View className="-ms-2.5">
-              <IconButton
-                mirror
-                icon={ArrowLeft}
-                label={words.back}
-                onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
-              />
+              <IconButton mirror icon={ArrowLeft} label={words.back} onPress={() => goBack(back)} />
             </View>
           ) : null}
+          {leading ? <View className="me-2">{leading}</View> : null}
           <Text
-            variant={back && !isWide ? 'title' : 'display'}
-            aria-level={1}
+            variant={isPane || (back && !isWide) ? 'title' : 'display'}
+            aria-level={isPane ? 2 : 1}
             userText
             numberOfLines={3}
             className="flex-1"
@@ -75,6 +82,7 @@ export function Frame({ title, back, actions, footer, width, children }: FramePr
             {title}
           </Text>
           {actions}
+          {tabAction}
         </View>
         {children}
         {footer ? (

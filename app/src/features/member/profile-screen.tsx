@@ -7,6 +7,7 @@ import { isolate, useI18n } from '@/core/i18n';
 import { useWrite } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
+import { VisibilityBadge } from '@/features/moderation';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -45,6 +46,7 @@ function Profile({ me }: { me: Me }) {
     <>
       <View className="items-center gap-3">
         <Avatar name={me.displayName} url={me.avatarUrl} size={104} />
+        <VisibilityBadge visibility={me.visibility} />
         <Text tone="muted" variant="small" center>
           {me.email}
         </Text>

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import Scale from 'lucide-react-native/icons/scale';
 
 import { useI18n } from '@/core/i18n';
 import { Screen } from '@/core/screens/screen';
+import { useMe } from '@/core/session/me';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -13,6 +15,7 @@ import { SignedIn } from './components/signed-in';
 
 export function SettingsScreen() {
   const { t } = useI18n();
+  const isMember = useMe()?.status === 'approved';
   return (
     <Screen title={t('member.settings')} back="/menu">
       <Card className="gap-3">
@@ -21,6 +24,7 @@ export function SettingsScreen() {
       </Card>
       <Card flush>
         <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
+        {isMember && <ListRow icon={Ban} title={t('safety.blockedMembers')} onPress={() => router.push('/blocked')} />}
       </Card>
       <SignedIn>{() => <SignOutButton />}</SignedIn>
     </Screen>

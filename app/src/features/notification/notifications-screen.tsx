@@ -1,10 +1,6 @@
 import { router } from 'expo-router';
-import Award from 'lucide-react-native/icons/award';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { call, type Notification } from '@/core/api';
 import { hasMessage, isolate, useI18n } from '@/core/i18n';
@@ -16,14 +12,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 
-// Partial, because a newer server may send other types.
-const kinds: Partial<Record<Notification['type'], { icon: typeof Bell; target: (id: string) => string }>> = {
-  approval: { icon: UserCheck, target: () => '/courses' },
-  grade: { icon: ClipboardCheck, target: (id) => `/lessons/${id}/assignment` },
-  certificate: { icon: Award, target: (id) => `/courses/${id}` },
-  signup: { icon: UserPlus, target: () => '/staff/approvals' },
-  submission: { icon: ClipboardCheck, target: () => '/staff/grading' },
-};
+import { kinds } from './kinds';
 
 export function NotificationsScreen() {
   const { t, format } = useI18n();
@@ -31,7 +20,7 @@ export function NotificationsScreen() {
   const read = useWrite((id: string) => call('readNotification', { id }));
   const readAll = useWrite(() => call('readAllNotifications', {}));
 
-  function wording({ type, outcome, actorName = '', subject = '' }: Notification) {
+  function wording({ type, outcome, actorName = t('community.hiddenMember'), subject = '' }: Notification) {
     const key = outcome ? `notification.${type}.${outcome}` : `notification.${type}`;
     return t(hasMessage(key) ? key : 'notification.unknown', { name: isolate(actorName), subject: isolate(subject) });
   }

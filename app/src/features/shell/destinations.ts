@@ -3,7 +3,16 @@ import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import House from 'lucide-react-native/icons/house';
-import MenuLines from 'lucide-react-native/icons/menu';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Contact from 'lucide-react-native/icons/contact';
+import Flag from 'lucide-react-native/icons/flag';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Network from 'lucide-react-native/icons/network';
+import Shield from 'lucide-react-native/icons/shield';
+import Target from 'lucide-react-native/icons/target';
+import Users from 'lucide-react-native/icons/users';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -21,22 +30,34 @@ export interface Destination {
   icon: IconType;
   /** The badges that add up to its count. */
   counts?: (keyof Badges)[];
-  /** Another path whose screens belong to it. */
-  alsoUnder?: string;
+  /** Other paths whose screens belong to it. */
+  alsoUnder?: string[];
 }
 
-export const mainDestinations: Destination[] = [
+export const tabDestinations: Destination[] = [
   { href: '/', label: 'shell.home', icon: House },
-  { href: '/courses', label: 'shell.courses', icon: BookOpen, alsoUnder: '/lessons' },
+  { href: '/courses', label: 'shell.courses', icon: BookOpen, alsoUnder: ['/lessons', '/certificates'] },
+  { href: '/community', label: 'shell.community', icon: Users, alsoUnder: ['/posts', '/members', '/points'] },
+  { href: '/team', label: 'shell.team', icon: Network },
+  { href: '/messages', label: 'shell.messages', icon: MessageCircle, counts: ['messages'] },
 ];
 
-export const tabDestinations: Destination[] = [
-  ...mainDestinations,
-  { href: '/menu', label: 'shell.menu', icon: MenuLines, counts: ['notifications', 'approvals', 'submissions'] },
+export const toolDestinations: Destination[] = [
+  { href: '/calendar', label: 'shell.calendar', icon: Calendar, alsoUnder: ['/events', '/staff/events'] },
+  { href: '/tasks', label: 'shell.tasks', icon: ListChecks },
+  { href: '/goals', label: 'shell.goals', icon: Target },
+  { href: '/contacts', label: 'shell.contacts', icon: Contact },
+  { href: '/board', label: 'shell.board', icon: FolderOpen, alsoUnder: ['/staff/board'] },
 ];
+
+export const notificationsDestination: Destination = {
+  href: '/notifications',
+  label: 'shell.notifications',
+  icon: Bell,
+  counts: ['notifications'],
+};
 
 export const personalDestinations: Destination[] = [
-  { href: '/notifications', label: 'shell.notifications', icon: Bell, counts: ['notifications'] },
   { href: '/settings', label: 'shell.settings', icon: Settings },
   { href: '/rules', label: 'shell.rules', icon: ScrollText },
 ];
@@ -44,17 +65,17 @@ export const personalDestinations: Destination[] = [
 export const staffDestinations: Destination[] = [
   { href: '/staff/approvals', label: 'shell.approvals', icon: UserCheck, counts: ['approvals'] },
   { href: '/staff/grading', label: 'shell.grading', icon: ClipboardCheck, counts: ['submissions'] },
-  { href: '/staff/courses', label: 'shell.manageCourses', icon: SquarePen, alsoUnder: '/staff/lessons' },
+  { href: '/staff/reports', label: 'shell.reports', icon: Flag, counts: ['reports'], alsoUnder: ['/staff/decisions'] },
+  { href: '/staff/courses', label: 'shell.manageCourses', icon: SquarePen, alsoUnder: ['/staff/lessons'] },
   { href: '/staff/levels', label: 'shell.levels', icon: Trophy },
+  { href: '/staff/safety', label: 'shell.safety', icon: Shield },
 ];
 
-export const isAt = (path: string, { href, alsoUnder = href }: Destination) =>
-  [href, alsoUnder].some((root) => path === root || path.startsWith(`${root}/`));
-
-const pollMs = 30_000;
+export const isAt = (path: string, { href, alsoUnder = [] }: Destination) =>
+  [href, ...alsoUnder].some((root) => path === root || path.startsWith(`${root}/`));
 
 /** Tells how many things are waiting at a destination. */
 export function useCounts() {
-  const { data } = useQuery({ ...queryFor('getBadges', {}), refetchInterval: pollMs });
+  const { data } = useQuery(queryFor('getBadges', {}));
   return ({ counts = [] }: Destination) => counts.reduce((sum, name) => sum + (data?.[name] ?? 0), 0);
 }

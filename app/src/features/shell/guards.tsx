@@ -1,8 +1,11 @@
 import { Redirect, Stack } from 'expo-router';
+import { useEffect } from 'react';
 
+import { stayLive } from '@/core/live';
 import { ReadState } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
 import { useMe, useMeQuery, useTeam } from '@/core/session/me';
+import { SafetySheets } from '@/features/moderation';
 
 // These only lead people to the right screen. The server decides what anyone may read or do.
 
@@ -18,7 +21,17 @@ export function MemberLayout() {
     );
   }
   if (query.data.status !== 'approved') return <Redirect href="/waiting" />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <MemberScreens key={query.data.id} />;
+}
+
+function MemberScreens() {
+  useEffect(stayLive, []);
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <SafetySheets />
+    </>
+  );
 }
 
 export function StaffLayout() {

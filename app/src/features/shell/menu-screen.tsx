@@ -10,7 +10,14 @@ import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { type Destination, personalDestinations, staffDestinations, useCounts } from './destinations';
+import {
+  type Destination,
+  notificationsDestination,
+  personalDestinations,
+  staffDestinations,
+  toolDestinations,
+  useCounts,
+} from './destinations';
 
 export function MenuScreen() {
   const { t } = useI18n();
@@ -30,7 +37,7 @@ export function MenuScreen() {
   );
 
   return (
-    <Screen title={t('shell.menu')}>
+    <Screen title={t('shell.menu')} back="/">
       <Card flush>
         <ListRow
           title={me.displayName}
@@ -39,13 +46,14 @@ export function MenuScreen() {
           onPress={() => router.push('/profile')}
         />
       </Card>
-      <Card flush>{personalDestinations.map(rowTo)}</Card>
+      <Card flush>{[notificationsDestination, ...toolDestinations].map(rowTo)}</Card>
       {me.role === 'staff' && (
         <View className="gap-2 pt-2">
           <Text variant="title">{t('shell.staff')}</Text>
           <Card flush>{staffDestinations.map(rowTo)}</Card>
         </View>
       )}
+      <Card flush>{personalDestinations.map(rowTo)}</Card>
     </Screen>
   );
 }

@@ -14,9 +14,11 @@ import { cx } from '@/ui/theme';
 import {
   type Destination,
   isAt,
-  mainDestinations,
+  notificationsDestination,
   personalDestinations,
   staffDestinations,
+  tabDestinations,
+  toolDestinations,
   useCounts,
 } from './destinations';
 
@@ -49,6 +51,15 @@ export function SideBar({ me }: { me: Me }) {
     );
   }
 
+  const section = (title: string, destinations: Destination[]) => (
+    <>
+      <Text variant="caption" tone="muted" className="px-3 pb-1 pt-4">
+        {title}
+      </Text>
+      {destinations.map(linkTo)}
+    </>
+  );
+
   return (
     <View
       role="navigation"
@@ -56,18 +67,12 @@ export function SideBar({ me }: { me: Me }) {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <ScrollView contentContainerClassName="gap-0.5 p-3">
-        <Text role="none" variant="title" tone="accent" userText className="px-3 pb-6 pt-7">
+        <Text role="none" variant="title" tone="accent" userText className="px-3 pb-4 pt-7">
           {team?.name}
         </Text>
-        {[...mainDestinations, ...personalDestinations].map(linkTo)}
-        {me.role === 'staff' && (
-          <>
-            <Text variant="caption" tone="muted" className="px-3 pb-1.5 pt-6">
-              {t('shell.staff')}
-            </Text>
-            {staffDestinations.map(linkTo)}
-          </>
-        )}
+        {[...tabDestinations, notificationsDestination].map(linkTo)}
+        {me.role === 'staff' && section(t('shell.staff'), staffDestinations)}
+        {section(t('shell.tools'), [...toolDestinations, ...personalDestinations])}
       </ScrollView>
       <Link href="/profile" asChild>
         <Pressable className="flex-row items-center gap-3 border-t border-line px-5 py-3 hover:bg-ground active:bg-sunken">

@@ -1,15 +1,17 @@
 import { Link, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import MenuLines from 'lucide-react-native/icons/menu';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useI18n } from '@/core/i18n';
+import { TabActionContext } from '@/core/screens/frame';
 import { Count } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { cx, useIsWide } from '@/ui/theme';
 
-import { isAt, tabDestinations, useCounts } from './destinations';
+import { isAt, notificationsDestination, staffDestinations, tabDestinations, useCounts } from './destinations';
 
 function TabBar() {
   const { t } = useI18n();
@@ -26,7 +28,7 @@ function TabBar() {
             <Pressable
               aria-current={isCurrent && 'page'}
               accessibilityState={{ selected: isCurrent }}
-              className="flex-1 items-center gap-0.5 py-2 active:opacity-70"
+              className="min-w-14 grow items-center gap-0.5 py-2 active:opacity-70"
             >
               <View className={cx('h-8 w-14 items-center justify-center rounded-full', isCurrent && 'bg-accent-soft')}>
                 <Icon icon={tab.icon} size={22} tone={tone} />
@@ -45,13 +47,30 @@ function TabBar() {
   );
 }
 
+function MenuLink() {
+  const { t } = useI18n();
+  const countAt = useCounts();
+  const waiting = [notificationsDestination, ...staffDestinations].reduce((sum, place) => sum + countAt(place), 0);
+  return (
+    <Link href="/menu" asChild>
+      <Pressable
+        aria-label={t('shell.menu')}
+        className="-me-2 h-11 w-11 items-center justify-center rounded-full active:bg-line"
+      >
+        <Icon icon={MenuLines} size={24} />
+        <View className="absolute end-0 top-0">
+          <Count value={waiting} />
+        </View>
+      </Pressable>
+    </Link>
+  );
+}
+
 export function TabsLayout() {
   const isWide = useIsWide();
   return (
-    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => (isWide ? null : <TabBar />)}>
-      <Tabs.Screen name="index" />
-      <Tabs.Screen name="courses" />
-      <Tabs.Screen name="menu" />
-    </Tabs>
+    <TabActionContext value={isWide ? null : <MenuLink />}>
+      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => (isWide ? null : <TabBar />)} />
+    </TabActionContext>
   );
 }

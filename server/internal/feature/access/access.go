@@ -82,16 +82,21 @@ type Service struct {
 	clock   clock.Clock
 	media   *media.Service
 
-	// Hold puts an item that matched the word list in the queue of reports. Moderation sets it.
-	Hold func(ctx context.Context, tx pgx.Tx, item Item, phrases []string) error
+	// Moderator is set by moderation, which stands above the features that call it.
+	Moderator
+}
+
+// Moderator is how the features that hold content reach the queue of reports.
+type Moderator interface {
+	// Hold queues an item that matched the word list.
+	Hold(ctx context.Context, tx pgx.Tx, item Item, phrases []string) error
+	// Removed is told when an author deletes an item.
+	Removed(ctx context.Context, tx pgx.Tx, kind Kind, id uuid.UUID) error
 }
 
 // New makes the Service.
 func New(pool *pgxpool.Pool, clock clock.Clock, media *media.Service) *Service {
-	return &Service{
-		pool: pool, queries: store.New(pool), clock: clock, media: media,
-		Hold: func(context.Context, pgx.Tx, Item, []string) error { return nil },
-	}
+	return &Service{pool: pool, queries: store.New(pool), clock: clock, media: media}
 }
 
 // PersonOf builds a Person from the columns of a LEFT JOIN on visible_profiles.
@@ -105,4 +110,8 @@ func (s *Service) Register(r *api.Router) {
 		s.listBlocks)
 	api.HandleEmpty(r, api.Op{ID: "block", Route: "PUT /blocks/{id}", Access: api.Member, Summary: "Block a member"}, s.block)
 	api.HandleEmpty(r, api.Op{ID: "unblock", Route: "DELETE /blocks/{id}", Access: api.Member, Summary: "Lift my block"}, s.unblock)
+	api.Handle(r, api.Op{ID: "listWords", Route: "GET /staff/words", Access: api.Staff, Summary: "Get the word list"}, s.listWords)
+	api.Handle(r, api.Op{ID: "addWords", Route: "POST /staff/words", Access: api.Staff, Summary: "Add phrases to the word list"}, s.addWords)
+	api.HandleEmpty(r, api.Op{ID: "deleteWord", Route: "DELETE /staff/words/{id}", Access: api.Staff, Summary: "Take a phrase off the word list"},
+		func(ctx context.Context, _ api.Caller, in *api.ByID) error { return s.queries.DeleteWord(ctx, in.ID) })
 }

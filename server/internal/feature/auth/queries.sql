@@ -31,3 +31,6 @@ WHERE s.id = @session_id AND s.account_id = @account_id;
 SELECT asked.id::uuid FROM unnest(@session_ids::uuid[]) AS asked(id) WHERE NOT EXISTS (
   SELECT FROM sessions s JOIN profiles p ON p.auth_uid = s.account_id WHERE s.id = asked.id AND p.status = 'approved'
 );
+
+-- name: DeleteSessionsOf :exec
+DELETE FROM sessions s USING profiles p WHERE p.id = @profile_id AND s.account_id = p.auth_uid;

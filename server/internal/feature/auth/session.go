@@ -140,3 +140,8 @@ func (s *Service) Sweep(ctx context.Context) error {
 func (s *Service) FindEnded(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
 	return s.queries.FindEnded(ctx, sessionIDs)
 }
+
+// EndSessions signs a person out on every device.
+func (s *Service) EndSessions(ctx context.Context, tx pgx.Tx, profileID uuid.UUID) error {
+	return store.New(tx).DeleteSessionsOf(ctx, profileID)
+}

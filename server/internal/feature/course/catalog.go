@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"ttc/internal/feature/access"
 	"ttc/internal/feature/course/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/page"
@@ -75,6 +76,7 @@ func (s *Service) getCourse(ctx context.Context, caller api.Caller, in *api.ByID
 	if row.ReviewID != nil {
 		course.MyReview = &OwnReview{
 			ID: *row.ReviewID, Stars: *row.OwnStars, Text: *row.OwnText, Edited: *row.ReviewEdited, CreatedAt: *row.ReviewedAt,
+			Visibility: access.Visibility(row.ReviewVisibility),
 		}
 	}
 	return course, nil

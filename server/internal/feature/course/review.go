@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"ttc/internal/feature/access"
 	"ttc/internal/feature/course/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
@@ -17,18 +18,19 @@ import (
 
 // OwnReview is a review without its author.
 type OwnReview struct {
-	ID        uuid.UUID `json:"id" format:"uuid"`
-	Stars     int32     `json:"stars"`
-	Text      string    `json:"text"`
-	Edited    bool      `json:"edited"`
-	CreatedAt time.Time `json:"createdAt"`
+	ID         uuid.UUID         `json:"id" format:"uuid"`
+	Stars      int32             `json:"stars"`
+	Text       string            `json:"text"`
+	Edited     bool              `json:"edited"`
+	CreatedAt  time.Time         `json:"createdAt"`
+	Visibility access.Visibility `json:"visibility"`
 }
 
 // Review is a review in a course's list.
 type Review struct {
 	OwnReview
-	Author CourseMember `json:"author"`
-	Mine   bool         `json:"mine"`
+	Author access.Person `json:"author"`
+	Mine   bool          `json:"mine"`
 }
 
 // ReviewDraft is a review as its author sends it.
@@ -44,7 +46,7 @@ type reviewsRequest struct {
 }
 
 func ownReviewOf(row store.Review) OwnReview {
-	return OwnReview{ID: row.ID, Stars: row.Stars, Text: row.Text, Edited: row.Edited, CreatedAt: row.CreatedAt}
+	return OwnReview{row.ID, row.Stars, row.Text, row.Edited, row.CreatedAt, access.Visibility(row.Visibility)}
 }
 
 func (s *Service) listReviews(ctx context.Context, caller api.Caller, in *reviewsRequest) (page.Page[Review], error) {
@@ -60,11 +62,12 @@ func (s *Service) listReviews(ctx context.Context, caller api.Caller, in *review
 		return page.Page[Review]{}, fault.NotFound
 	}
 	rows, err := s.queries.ListReviews(ctx, store.ListReviewsParams{
-		CourseID: in.ID, BeforeTime: before.Time(), BeforeID: before.ID, FetchRows: in.Fetch(),
+		ViewerID: caller.ProfileID, CourseID: in.ID, BeforeTime: before.Time(), BeforeID: before.ID, FetchRows: in.Fetch(),
 	})
 	return page.Of(in.Request, rows, func(row store.ListReviewsRow) (Review, page.Key) {
-		author := CourseMember{row.Review.ProfileID, row.DisplayName, s.deps.Media.ThumbnailURL(row.AvatarKey)}
-		return Review{ownReviewOf(row.Review), author, author.ID == caller.ProfileID}, page.At(row.Review.CreatedAt, row.Review.ID)
+		author := s.deps.Access.PersonOf(row.ProfileID, row.DisplayName, row.AvatarKey, row.Role)
+		review := OwnReview{row.ID, row.Stars, row.Text, row.Edited, row.CreatedAt, access.Visibility(row.Visibility)}
+		return Review{review, author, author.ID == caller.ProfileID}, page.At(row.CreatedAt, row.ID)
 	}), err
 }
 
@@ -89,5 +92,13 @@ func (s *Service) saveReview(ctx context.Context, caller api.Caller, in *api.Bod
 }
 
 func (s *Service) deleteReview(ctx context.Context, caller api.Caller, in *api.ByID) error {
-	return s.queries.DeleteReview(ctx, store.DeleteReviewParams{ProfileID: caller.ProfileID, CourseID: in.ID})
+	return db.Transact(ctx, s.deps.Pool, func(tx pgx.Tx) error {
+		id, err := store.New(tx).DeleteReview(ctx, store.DeleteReviewParams{ProfileID: caller.ProfileID, CourseID: in.ID})
+		if errors.Is(err, pgx.ErrNoRows) {
+			return nil
+		} else if err != nil {
+			return err
+		}
+		return s.deps.Access.Removed(ctx, tx, access.Review, id)
+	})
 }

@@ -8,6 +8,7 @@ package course
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"ttc/internal/feature/access"
 	"ttc/internal/feature/course/store"
 	"ttc/internal/feature/media"
 	"ttc/internal/feature/notification"
@@ -23,6 +24,7 @@ type Deps struct {
 	Pool          *pgxpool.Pool
 	Clock         clock.Clock
 	Media         *media.Service
+	Access        *access.Service
 	Points        *points.Service
 	Notifications *notification.Service
 	Settings      *settings.Service

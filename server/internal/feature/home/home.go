@@ -4,8 +4,10 @@ package home
 import (
 	"context"
 
+	"ttc/internal/feature/chat"
 	"ttc/internal/feature/course"
 	"ttc/internal/feature/member"
+	"ttc/internal/feature/moderation"
 	"ttc/internal/feature/notification"
 	"ttc/internal/feature/points"
 	"ttc/internal/platform/api"
@@ -20,6 +22,8 @@ type Deps struct {
 	Points        *points.Service
 	Notifications *notification.Service
 	Members       *member.Service
+	Chat          *chat.Service
+	Moderation    *moderation.Service
 }
 
 // Service is the home feature.
@@ -35,6 +39,8 @@ type Home struct {
 // Badges counts what waits for the caller.
 type Badges struct {
 	Notifications int `json:"notifications"`
+	Messages      int `json:"messages"`
+	Reports       int `json:"reports" doc:"0 except for staff."`
 	Approvals     int `json:"approvals" doc:"0 except for staff."`
 	Submissions   int `json:"submissions" doc:"0 except for staff."`
 }
@@ -61,11 +67,17 @@ func (s *Service) getHome(ctx context.Context, caller api.Caller, _ *api.None) (
 }
 
 func (s *Service) getBadges(ctx context.Context, caller api.Caller, _ *api.None) (badges Badges, err error) {
-	badges.Notifications, err = s.deps.Notifications.UnreadCount(ctx, caller.ProfileID)
+	if badges.Notifications, err = s.deps.Notifications.UnreadCount(ctx, caller.ProfileID); err != nil {
+		return badges, err
+	}
+	badges.Messages, err = s.deps.Chat.UnreadCount(ctx, caller.ProfileID)
 	if err != nil || !caller.Has(api.Staff) {
 		return badges, err
 	}
 	if badges.Approvals, err = s.deps.Members.CountPending(ctx); err != nil {
+		return badges, err
+	}
+	if badges.Reports, err = s.deps.Moderation.OpenCases(ctx, caller.ProfileID); err != nil {
 		return badges, err
 	}
 	badges.Submissions, err = s.deps.Courses.WaitingSubmissions(ctx)

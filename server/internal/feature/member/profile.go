@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"ttc/internal/feature/access"
 	"ttc/internal/feature/media"
 	"ttc/internal/feature/member/store"
 	"ttc/internal/platform/api"
@@ -15,21 +16,22 @@ import (
 
 // Me is a profile as its holder sees it.
 type Me struct {
-	ID           uuid.UUID    `json:"id" format:"uuid"`
-	Email        string       `json:"email"`
-	DisplayName  string       `json:"displayName"`
-	AvatarURL    string       `json:"avatarUrl,omitzero"`
-	Bio          string       `json:"bio"`
-	Language     api.Language `json:"language"`
-	Status       api.Status   `json:"status"`
-	RejectReason string       `json:"rejectReason,omitzero" doc:"The reason for a rejection or a suspension."`
-	Role         string       `json:"role" enum:"member,staff"`
-	IsOwner      bool         `json:"isOwner"`
-	SponsorCode  string       `json:"sponsorCode"`
-	SponsorID    *uuid.UUID   `json:"sponsorId,omitzero" format:"uuid"`
-	SponsorName  string       `json:"sponsorName,omitzero"`
-	Points       int32        `json:"points"`
-	CreatedAt    time.Time    `json:"createdAt"`
+	ID           uuid.UUID         `json:"id" format:"uuid"`
+	Email        string            `json:"email"`
+	DisplayName  string            `json:"displayName"`
+	AvatarURL    string            `json:"avatarUrl,omitzero"`
+	Bio          string            `json:"bio"`
+	Language     api.Language      `json:"language"`
+	Status       api.Status        `json:"status"`
+	RejectReason string            `json:"rejectReason,omitzero" doc:"The reason for a rejection or a suspension."`
+	Role         string            `json:"role" enum:"member,staff"`
+	IsOwner      bool              `json:"isOwner"`
+	SponsorCode  string            `json:"sponsorCode"`
+	SponsorID    *uuid.UUID        `json:"sponsorId,omitzero" format:"uuid"`
+	SponsorName  string            `json:"sponsorName,omitzero"`
+	Visibility   access.Visibility `json:"visibility"`
+	Points       int32             `json:"points"`
+	CreatedAt    time.Time         `json:"createdAt"`
 }
 
 // ProfileInput changes the fields that it holds.
@@ -47,7 +49,7 @@ func (s *Service) Me(ctx context.Context, id uuid.UUID) (Me, error) {
 		ID: row.ID, Email: row.Email, DisplayName: row.DisplayName, AvatarURL: s.media.ThumbnailURL(orEmpty(row.AvatarKey)),
 		Bio: row.Bio, Language: api.Language(row.Language), Status: api.Status(row.Status), RejectReason: row.StatusReason,
 		Role: row.Role, IsOwner: row.IsOwner, SponsorCode: row.SponsorCode, SponsorID: row.SponsorID,
-		SponsorName: row.SponsorName, Points: row.Points, CreatedAt: row.CreatedAt,
+		SponsorName: row.SponsorName, Visibility: access.Visibility(row.Visibility), Points: row.Points, CreatedAt: row.CreatedAt,
 	}, err
 }
 

@@ -16,11 +16,11 @@ SELECT id, display_name FROM profiles WHERE sponsor_code = @code AND status = 'a
 
 -- name: GetMe :one
 SELECT p.id, a.email, p.display_name, p.avatar_key, p.bio, p.language, p.status, p.status_reason, p.role, p.is_owner,
-  p.sponsor_code, p.sponsor_id, p.created_at,
+  p.sponsor_code, p.sponsor_id, p.visibility, p.created_at,
   coalesce(sponsor.display_name, '')::text AS sponsor_name, coalesce(t.points, 0)::int AS points
 FROM profiles p
 JOIN accounts a ON a.id = p.auth_uid
-LEFT JOIN profiles sponsor ON sponsor.id = p.sponsor_id
+LEFT JOIN visible_profiles(@id) sponsor ON sponsor.id = p.sponsor_id
 LEFT JOIN point_totals t ON t.profile_id = p.id
 WHERE p.id = @id;
 
@@ -57,3 +57,19 @@ UPDATE profiles SET status = 'rejected', status_reason = @reason WHERE id = @id;
 
 -- name: CountPending :one
 SELECT count(*) FROM profiles WHERE status = 'pending';
+
+-- name: Suspend :one
+UPDATE profiles SET status = 'suspended', status_reason = @reason
+WHERE id = @id AND role <> 'staff' AND status IN ('approved', 'suspended') RETURNING id;
+
+-- name: Reinstate :exec
+UPDATE profiles SET status = 'approved', status_reason = '' WHERE id = @id AND status = 'suspended';
+
+-- name: LockProfile :one
+SELECT display_name, bio, avatar_key, visibility FROM profiles WHERE id = @id AND approved_at IS NOT NULL FOR NO KEY UPDATE;
+
+-- name: IsProfileVisible :one
+SELECT EXISTS (SELECT FROM visible_profiles(@viewer_id) p WHERE p.id = @id::uuid);
+
+-- name: SetVisibility :execrows
+UPDATE profiles SET visibility = @visibility WHERE id = @id AND visibility <> @visibility;

@@ -38,7 +38,9 @@ func (s *Service) Register(r *api.Router) {
 	api.Handle(r, api.Op{ID: "getTeam", Route: "GET /team", Access: api.Public, Summary: "Get the team's name and time zone"},
 		func(ctx context.Context, _ api.Caller, _ *api.None) (Team, error) { return s.Team(ctx) })
 	api.Handle(r, api.Op{ID: "getTeamTexts", Route: "GET /team/texts/{language}", Access: api.Public, Summary: "Get the rules, the privacy text and the contact"},
-		getTexts)
+		s.getTexts)
+	api.Handle(r, api.Op{ID: "saveTeamTexts", Route: "PUT /staff/texts/{language}", Access: api.Staff, Summary: "Replace the rules, the privacy text and the contact in one language"},
+		s.saveTexts)
 }
 
 // Team describes the team, also before it exists.

@@ -13,7 +13,7 @@ import (
 func TestTextsHaveTheSameSectionsInEveryLanguage(t *testing.T) {
 	seen := map[string]bool{}
 	for _, language := range api.Languages {
-		texts, err := getTexts(t.Context(), api.Caller{}, &byLanguage{language})
+		texts, err := shippedIn(language)
 		require.NoError(t, err)
 		assert.Equal(t, []int{6, 4}, []int{strings.Count(texts.Rules, "## "), strings.Count(texts.Privacy, "## ")}, language)
 		seen[texts.Rules], seen[texts.Privacy], seen[texts.Contact] = true, true, true

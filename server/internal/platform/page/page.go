@@ -5,7 +5,9 @@ import (
 	"encoding/base64"
 	"encoding/binary"
 	"math"
+	"slices"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -14,7 +16,7 @@ import (
 
 // Request is embedded in the input of every list.
 type Request struct {
-	Cursor string `query:"cursor" maxLength:"64" doc:"The nextCursor of the page before."`
+	Cursor string `query:"cursor" maxLength:"256" doc:"The nextCursor of the page before."`
 	Limit  int32  `query:"limit" default:"30" minimum:"1" maximum:"100"`
 }
 
@@ -24,10 +26,12 @@ type Page[T any] struct {
 	NextCursor string `json:"nextCursor,omitzero"`
 }
 
-// Key is a row's place in its list: a number or a time, then the id to break ties.
+// Key is a row's place in its list: a number, a time or a text, then the id to break ties.
 type Key struct {
 	Number int64
-	ID     uuid.UUID
+	// Text has 40 characters at most, so that the cursor stays within its limit.
+	Text string
+	ID   uuid.UUID
 }
 
 const keyBytes = 8 + 16
@@ -35,7 +39,7 @@ const keyBytes = 8 + 16
 var endOfTime = time.Date(9999, 1, 1, 0, 0, 0, 0, time.UTC).UnixMicro()
 
 // At is the key of a row in a list ordered by time.
-func At(t time.Time, id uuid.UUID) Key { return Key{t.UnixMicro(), id} }
+func At(t time.Time, id uuid.UUID) Key { return Key{Number: t.UnixMicro(), ID: id} }
 
 // Time reads a key made by At.
 func (k Key) Time() time.Time { return time.UnixMicro(min(max(k.Number, 0), endOfTime)) }
@@ -54,10 +58,10 @@ func (r Request) key(first Key) (Key, error) {
 		return first, nil
 	}
 	raw, err := base64.RawURLEncoding.DecodeString(r.Cursor)
-	if err != nil || len(raw) != keyBytes {
+	if err != nil || len(raw) < keyBytes || !utf8.Valid(raw[keyBytes:]) || slices.Contains(raw[keyBytes:], 0) {
 		return Key{}, fault.BadValue.On("cursor")
 	}
-	return Key{int64(binary.BigEndian.Uint64(raw)), uuid.UUID(raw[8:])}, nil
+	return Key{int64(binary.BigEndian.Uint64(raw)), string(raw[keyBytes:]), uuid.UUID(raw[8:keyBytes])}, nil
 }
 
 // Of builds the page from the rows that Fetch asked for.
@@ -73,7 +77,7 @@ func Of[Row, Item any](r Request, rows []Row, convert func(Row) (Item, Key)) Pag
 	}
 	if hasMore {
 		raw := binary.BigEndian.AppendUint64(nil, uint64(last.Number))
-		result.NextCursor = base64.RawURLEncoding.EncodeToString(append(raw, last.ID[:]...))
+		result.NextCursor = base64.RawURLEncoding.EncodeToString(slices.Concat(raw, last.ID[:], []byte(last.Text)))
 	}
 	return result
 }

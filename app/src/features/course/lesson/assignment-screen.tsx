@@ -9,6 +9,7 @@ import { useI18n } from '@/core/i18n';
 import { refreshScreen, setRead, useRead } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
+import { useSendId } from '@/core/send-id';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -16,7 +17,6 @@ import { Field } from '@/ui/field';
 import { Markdown } from '@/ui/markdown';
 import { Text } from '@/ui/text';
 
-import { useSendId } from '../use-send-id';
 import { AssignmentPhotos, type Photo } from './assignment-photos';
 import { LessonState, NextStep } from './next-step';
 import { StepUnavailable } from './step-unavailable';

@@ -8,13 +8,13 @@ import { isolate, useI18n } from '@/core/i18n';
 import { refreshScreen, setRead, useRead } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
+import { useSendId } from '@/core/send-id';
 import { Card } from '@/ui/card';
 import { Choice } from '@/ui/choice';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress';
 import { Text } from '@/ui/text';
 
-import { useSendId } from '../use-send-id';
 import { type Attempt, QuizOutcome } from './quiz-outcome';
 import { StepUnavailable } from './step-unavailable';
 

@@ -2,11 +2,11 @@ import { ApiError, call, type Course, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
 import { Submit } from '@/core/screens/submit';
+import { useSendId } from '@/core/send-id';
 import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-import { useSendId } from '../use-send-id';
 import { StarPicker } from './stars';
 
 export function ReviewSheet({ course, isOpen, onClose }: { course: Course; isOpen: boolean; onClose: () => void }) {

@@ -7,7 +7,8 @@ import { call, type Course, type Review } from '@/core/api';
 import { useI18n } from '@/core/i18n';
 import { usePages, useWrite } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
-import { Avatar } from '@/ui/avatar';
+import { PersonAvatar, useNameOf } from '@/features/community';
+import { useSafetyActions, VisibilityBadge } from '@/features/moderation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
@@ -50,6 +51,8 @@ export function Reviews({ course }: { course: Course }) {
 
 function ReviewCard({ review, courseId, onEdit }: { review: Review; courseId: string; onEdit: () => void }) {
   const { t, format } = useI18n();
+  const nameOf = useNameOf();
+  const safetyActions = useSafetyActions();
   const removal = useWrite(() => call('deleteReview', { id: courseId }));
 
   async function remove() {
@@ -60,10 +63,10 @@ function ReviewCard({ review, courseId, onEdit }: { review: Review; courseId: st
   return (
     <Card className="gap-2">
       <View className="flex-row items-center gap-3">
-        <Avatar name={review.author.displayName} url={review.author.avatarUrl} size={40} />
+        <PersonAvatar person={review.author} />
         <View className="flex-1 items-start">
           <Text variant="label" userText>
-            {review.author.displayName}
+            {nameOf(review.author)}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Stars count={review.stars} />
@@ -73,7 +76,7 @@ function ReviewCard({ review, courseId, onEdit }: { review: Review; courseId: st
             </Text>
           </View>
         </View>
-        {review.mine && (
+        {review.mine ? (
           <Menu
             label={t('review.mine')}
             items={[
@@ -81,8 +84,14 @@ function ReviewCard({ review, courseId, onEdit }: { review: Review; courseId: st
               { label: t('common.delete'), icon: Trash, onPress: () => void remove(), danger: true },
             ]}
           />
+        ) : (
+          <Menu
+            label={t('kind.review')}
+            items={safetyActions({ kind: 'review', id: review.id, author: review.author })}
+          />
         )}
       </View>
+      <VisibilityBadge visibility={review.visibility} />
       {review.text !== '' && <Text userText>{review.text}</Text>}
     </Card>
   );

@@ -1,5 +1,6 @@
 -- name: ListCourses :many
-SELECT c.id, c.title, c.cover_key, c.position, c.review_count, c.review_stars,
+SELECT c.id, c.title, c.cover_key, c.position,
+  (c.review_count - coalesce(unseen.total, 0))::int AS review_count, (c.review_stars - coalesce(unseen.stars, 0))::int AS review_stars,
   counts.lessons::int AS lesson_count, counts.completed::int AS completed_count,
   (c.id IN (SELECT e.course_id FROM enrollments e WHERE e.profile_id = @profile_id))::boolean AS started,
   (c.id IN (SELECT t.course_id FROM certificates t WHERE t.profile_id = @profile_id))::boolean AS has_certificate
@@ -9,17 +10,22 @@ JOIN (
     count(*) FILTER (WHERE l.id IN (SELECT p.lesson_id FROM lesson_progress p WHERE p.profile_id = @profile_id)) AS completed
   FROM lessons l WHERE l.state = 'published' GROUP BY l.course_id
 ) counts ON counts.course_id = c.id
+LEFT JOIN (
+  SELECT u.course_id, count(*) AS total, sum(u.stars) AS stars FROM unseen_reviews(@profile_id) u GROUP BY u.course_id
+) unseen ON unseen.course_id = c.id
 WHERE c.state = 'published' AND (c.position, c.id) > (@after_position::bigint, @after_id::uuid)
 ORDER BY c.position, c.id
 LIMIT @fetch_rows;
 
 -- name: GetCourse :one
-SELECT c.id, c.title, c.description, c.cover_key, c.review_count, c.review_stars,
+SELECT c.id, c.title, c.description, c.cover_key,
+  (c.review_count - coalesce(unseen.total, 0))::int AS review_count, (c.review_stars - coalesce(unseen.stars, 0))::int AS review_stars,
   outline.ids::uuid[] AS lesson_ids, outline.titles::text[] AS lesson_titles,
   outline.videos::boolean[] AS lesson_videos, outline.quizzes::boolean[] AS lesson_quizzes,
   outline.assignments::boolean[] AS lesson_assignments, outline.completed::boolean[] AS lesson_completed,
   EXISTS (SELECT FROM enrollments e WHERE e.profile_id = @profile_id AND e.course_id = c.id) AS started,
   r.id AS review_id, r.stars AS own_stars, r.text AS own_text, r.edited AS review_edited, r.created_at AS reviewed_at,
+  coalesce(r.visibility, '')::text AS review_visibility,
   EXISTS (SELECT FROM certificates t WHERE t.profile_id = @profile_id AND t.course_id = c.id) AS has_certificate
 FROM courses c
 CROSS JOIN (
@@ -32,6 +38,9 @@ CROSS JOIN (
   ) o
 ) outline
 LEFT JOIN reviews r ON r.profile_id = @profile_id AND r.course_id = c.id
+LEFT JOIN (
+  SELECT u.course_id, count(*) AS total, sum(u.stars) AS stars FROM unseen_reviews(@profile_id) u GROUP BY u.course_id
+) unseen ON unseen.course_id = c.id
 WHERE c.id = @id AND c.state = 'published';
 
 -- name: FindCurrentCourse :one

@@ -1,0 +1,2 @@
+export { catchUp } from './catch-up';
+export { stayLive, watchChannel } from './connection';

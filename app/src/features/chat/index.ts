@@ -1,0 +1,1 @@
+export { useStartChat } from './use-start-chat';

@@ -1,0 +1,109 @@
+// Package directory lets members find each other.
+package directory
+
+import (
+	"cmp"
+	"context"
+	"slices"
+	"strings"
+	"time"
+	"unicode"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"ttc/internal/feature/access"
+	"ttc/internal/feature/directory/store"
+	"ttc/internal/feature/points"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/page"
+)
+
+const trigramLength = 3
+
+// Deps is what the feature needs from the rest of the server.
+type Deps struct {
+	Pool   *pgxpool.Pool
+	Points *points.Service
+	Access *access.Service
+}
+
+// Service is the directory feature.
+type Service struct {
+	deps    Deps
+	queries *store.Queries
+}
+
+// New makes the Service.
+func New(deps Deps) *Service { return &Service{deps, store.New(deps.Pool)} }
+
+// Register adds the operations.
+func (s *Service) Register(r *api.Router) {
+	api.Handle(r, api.Op{ID: "listMembers", Route: "GET /members", Access: api.Member, Summary: "List or search the members, by name"}, s.list)
+	api.Handle(r, api.Op{ID: "getMember", Route: "GET /members/{id}", Access: api.Member, Summary: "Get a member's profile"}, s.get)
+}
+
+// ListedMember is a row of the directory.
+type ListedMember struct {
+	access.Person
+	Bio string `json:"bio" doc:"Its start."`
+}
+
+// Profile is a member as the others see them.
+type Profile struct {
+	access.Person
+	Bio      string       `json:"bio"`
+	Points   int32        `json:"points"`
+	Level    points.Level `json:"level"`
+	JoinedAt time.Time    `json:"joinedAt"`
+}
+
+type searchRequest struct {
+	page.Request
+	Query string `query:"q" maxLength:"100" doc:"Parts of the name, in any order. Case and accents don't matter."`
+}
+
+func countLetters(word string) (letters int) {
+	for _, r := range word {
+		if unicode.IsLetter(r) || unicode.IsDigit(r) {
+			letters++
+		}
+	}
+	return letters
+}
+
+func (s *Service) find(ctx context.Context, browse store.BrowseParams) ([]store.BrowseRow, error) {
+	longest := slices.MaxFunc(append([]string{""}, browse.Words...), func(a, b string) int { return cmp.Compare(countLetters(a), countLetters(b)) })
+	if countLetters(longest) < trigramLength {
+		return s.queries.Browse(ctx, browse)
+	}
+	found, err := s.queries.Search(ctx, store.SearchParams{
+		ViewerID: browse.ViewerID, LongestWord: longest, Words: browse.Words, AfterName: browse.AfterName, AfterID: browse.AfterID, RowLimit: browse.RowLimit,
+	})
+	rows := make([]store.BrowseRow, len(found))
+	for i, row := range found {
+		rows[i] = store.BrowseRow(row)
+	}
+	return rows, err
+}
+
+func (s *Service) list(ctx context.Context, caller api.Caller, in *searchRequest) (page.Page[ListedMember], error) {
+	after, err := in.After()
+	if err != nil {
+		return page.Page[ListedMember]{}, err
+	}
+	rows, err := s.find(ctx, store.BrowseParams{
+		ViewerID: caller.ProfileID, Words: strings.Fields(in.Query), AfterName: after.Text, AfterID: after.ID, RowLimit: in.Fetch(),
+	})
+	return page.Of(in.Request, rows, func(row store.BrowseRow) (ListedMember, page.Key) {
+		return ListedMember{s.deps.Access.PersonOf(row.ID, row.DisplayName, row.AvatarKey, row.Role), row.Bio}, page.Key{Text: row.SortName, ID: row.ID}
+	}), err
+}
+
+func (s *Service) get(ctx context.Context, caller api.Caller, in *api.ByID) (Profile, error) {
+	row, err := s.queries.GetProfile(ctx, store.GetProfileParams{ViewerID: caller.ProfileID, ID: in.ID})
+	if err != nil {
+		return Profile{}, err
+	}
+	standing, err := s.deps.Points.StandingOf(ctx, api.Caller{ProfileID: row.ID, Language: caller.Language})
+	return Profile{s.deps.Access.PersonOf(row.ID, row.DisplayName, row.AvatarKey, row.Role), row.Bio, standing.Points, standing.Level, row.JoinedAt}, err
+}
