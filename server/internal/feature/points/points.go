@@ -1,11 +1,11 @@
-// Package points keeps the ledger of points and the levels that they reach.
+// Package points keeps the ledger of points, the levels that they reach and the leaderboard.
 package points
 
 import (
 	"context"
+	"sync/atomic"
+	"time"
 
-	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"ttc/internal/feature/access"
@@ -13,18 +13,6 @@ import (
 	"ttc/internal/feature/settings"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
-)
-
-// Reason is why points are given, and how many.
-type Reason struct {
-	name   string
-	amount int32
-}
-
-// The reasons for points.
-var (
-	Lesson      = Reason{"lesson", 10}
-	Certificate = Reason{"certificate", 50}
 )
 
 // Standing is a person's total and where it places them.
@@ -46,11 +34,12 @@ type Deps struct {
 type Service struct {
 	deps    Deps
 	queries *store.Queries
+	zone    atomic.Pointer[time.Location]
 }
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	return &Service{deps, store.New(deps.Pool)}
+	return &Service{deps: deps, queries: store.New(deps.Pool)}
 }
 
 // Register adds the operations.
@@ -59,13 +48,12 @@ func (s *Service) Register(r *api.Router) {
 		s.listLevels)
 	api.Handle(r, api.Op{ID: "saveLevels", Route: "PUT /staff/levels", Access: api.Staff, Summary: "Replace the list of levels"},
 		s.saveLevels)
-}
-
-// Award gives points in their cause's transaction, once for each person, reason and cause.
-func (s *Service) Award(ctx context.Context, tx pgx.Tx, profileID uuid.UUID, reason Reason, causeID uuid.UUID) error {
-	return store.New(tx).Award(ctx, store.AwardParams{
-		ProfileID: profileID, Reason: reason.name, CauseID: causeID, Amount: reason.amount, CreatedAt: s.deps.Clock.Now(),
-	})
+	api.Handle(r, api.Op{ID: "getLeaderboard", Route: "GET /leaderboard", Access: api.Member, Summary: "Get the top of the ranking and my own rank"},
+		s.getLeaderboard)
+	api.Handle(r, api.Op{ID: "getStanding", Route: "GET /points", Access: api.Member, Summary: "Get my points, my level and the next one"},
+		func(ctx context.Context, caller api.Caller, _ *api.None) (Standing, error) { return s.StandingOf(ctx, caller) })
+	api.Handle(r, api.Op{ID: "listPointDays", Route: "GET /points/history", Access: api.Member, Summary: "List what I earned each day, latest first"},
+		s.listDays)
 }
 
 // StandingOf gives the caller's standing, with levels named in their language.
