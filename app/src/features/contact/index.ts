@@ -1,0 +1,3 @@
+export { ContactPicker } from './contact-picker';
+export { ContactRow } from './contact-row';
+export { sendText } from './reach';

@@ -1,0 +1,3 @@
+export { DueBadge } from './due-badge';
+export { DueField, useDueShortcuts } from './due-field';
+export { useToday } from './today';
