@@ -1,0 +1,1 @@
+export { MonthLeaders } from './month-leaders';
