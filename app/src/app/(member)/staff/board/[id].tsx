@@ -1,0 +1,1 @@
+export { FolderEditorScreen as default } from '@/features/board/staff/folder-editor-screen';

@@ -1,0 +1,1 @@
+export { FoldersEditorScreen as default } from '@/features/board/staff/folders-editor-screen';

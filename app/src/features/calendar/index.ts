@@ -1,0 +1,1 @@
+export { EventCard } from './event-card';
