@@ -25,7 +25,7 @@ test('a post with a picture and a mention is liked, commented on, edited and del
   await page.keyboard.type('for example.org/tips');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo').click();
-  await (await chooser).setFiles({ name: 'table.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() });
+  await (await chooser).setFiles(await samplePhoto(800, 600));
   await expect(button(page, 'Remove the photo')).toBeVisible();
 
   await page.reload();
@@ -42,7 +42,7 @@ test('a post with a picture and a mention is liked, commented on, edited and del
   await open(other, friend, '/notifications');
   await shown(other, /Zoé Author.* mentioned you/).click();
   await button(other, /^Photo by/).click();
-  await expect(other.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 1600);
+  await expect(other.getByRole('dialog').getByRole('img')).toHaveJSProperty('naturalWidth', 800);
   await other.keyboard.press('Escape');
   await button(other, 'Like (0)').click();
   await field(other, 'Your comment').fill('My plesure');

@@ -4,5 +4,7 @@ import { Tabs } from 'expo-router/js-tabs';
 export const CommunityLayout = () => (
   <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => null}>
     <Tabs.Screen name="index" />
+    <Tabs.Screen name="leaderboard" />
+    <Tabs.Screen name="members" />
   </Tabs>
 );
