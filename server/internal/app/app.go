@@ -132,6 +132,7 @@ func New(c Config) *App {
 	a.Moderation = moderation.New(moderation.Deps{
 		Pool: c.Pool, Clock: c.Clock, Media: a.Media, Notifications: a.Notifications, Access: a.Access, Members: a.Members, Auth: a.Auth,
 		Content: map[access.Kind]access.Content{
+			access.Post: a.Feed.Posts(), access.Comment: a.Feed.Comments(),
 			access.Review: a.Courses.Reviews(), access.Message: a.Chat.Messages(), access.Profile: a.Members.Profiles(),
 		},
 	})

@@ -73,10 +73,15 @@ func (s *Service) report(ctx context.Context, caller api.Caller, in *api.Body[Re
 			return err
 		}
 		reporters, err := q.CountReporters(ctx, caseID)
-		if err != nil || reporters < reportersToHide {
+		if err != nil {
 			return err
 		}
-		return content.SetVisibility(ctx, tx, item, access.UnderReview)
+		to := item.Visibility
+		if reporters >= reportersToHide {
+			to = access.UnderReview
+		}
+		// Also when it stays the same: the reporter may have a notification of it.
+		return content.SetVisibility(ctx, tx, item, to)
 	})
 }
 
