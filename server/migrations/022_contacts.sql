@@ -12,9 +12,9 @@ CREATE TABLE contacts (
   -- Digests of the name and number, as they are and as they first were. An import skips both.
   identity bigint NOT NULL,
   first_identity bigint NOT NULL,
-  -- Short enough for a page's cursor.
-  sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (left(fold(name), 40)) STORED,
-  search_text text NOT NULL GENERATED ALWAYS AS (fold(name || ' ' || note)) STORED
+  -- Cut for the few letters that fold into many, so that it fits a page's cursor.
+  sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (left(fold(name), 80)) STORED,
+  search_note text NOT NULL GENERATED ALWAYS AS (fold(note)) STORED
 );
-CREATE INDEX ON contacts (owner_id, sort_name, id) INCLUDE (status);
+CREATE INDEX ON contacts (owner_id, sort_name, id);
 CREATE INDEX ON contacts (owner_id, next_contact_at, id) WHERE next_contact_at IS NOT NULL;

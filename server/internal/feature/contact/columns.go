@@ -15,6 +15,8 @@ const (
 	fullName
 	// anyName is "Nom" or "Name": the family name beside a given one, the given name beside a family one, or else the whole.
 	anyName
+	// vagueName is "Contact" or "Client", which is the name only where no other column is.
+	vagueName
 	givenName
 	middleName
 	familyName
@@ -36,7 +38,8 @@ const (
 var headers = byWords(map[role]string{
 	fullName: "full name, fullname, display name, contact name, nom complet, nom et prénom, prénom et nom, nom prénom, prénom nom, nom du contact, " +
 		"vollständiger name, vor- und nachname, anzeigename, nome completo, nome e cognome, cognome e nome, nominativo, الاسم الكامل, الاسم واللقب, الاسم والنسب",
-	anyName:     "name, names, nom, noms, namen, nome, nomi, الاسم, اسم, contact, kontakt, contatto, جهة الاتصال, prospect",
+	anyName:     "name, names, nom, noms, namen, nome, nomi, الاسم, اسم",
+	vagueName:   "contact, contacts, kontakt, contatto, جهة الاتصال, prospect, lead, client, cliente, customer, kunde, kundin, person, personne, persona, العميل",
 	givenName:   "first name, firstname, given name, forename, prénom, prénoms, vorname, الاسم الأول, الاسم الشخصي",
 	middleName:  "middle name, additional name, deuxième prénom, weitere vornamen, zweiter vorname, secondo nome, الاسم الأوسط",
 	familyName:  "last name, lastname, family name, surname, nom de famille, nachname, familienname, cognome, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب, النسب",
@@ -72,7 +75,8 @@ func byWords(lists map[role]string) map[string]role {
 
 func roleOf(header string) role {
 	const maxHeaderBytes = 120
-	if len(header) > maxHeaderBytes || strings.Contains(header, "@") {
+	// With a separator in it, it is a whole row that was cut at another.
+	if len(header) > maxHeaderBytes || strings.ContainsAny(header, "@;\t") {
 		return unknown
 	}
 	words := sheet.Words(header)
@@ -82,6 +86,9 @@ func roleOf(header string) role {
 	// "Name (required)" is a name.
 	if before, _, hasRemark := strings.Cut(header, "("); hasRemark && headers[sheet.Words(before)] != unknown {
 		return headers[sheet.Words(before)]
+	}
+	if strings.Contains(header, ",") {
+		return unknown
 	}
 	for _, meaning := range wordRoles {
 		if slices.ContainsFunc(strings.Fields(words), func(word string) bool { return headerWords[word] == meaning }) {
@@ -99,8 +106,13 @@ func columnsOf(header []string) (c columns) {
 		meaning := roleOf(name)
 		c[meaning] = append(c[meaning], i)
 	}
-	// "Contact" beside "Name" could be anything, and of two columns for one thing the first is read.
-	slices.SortStableFunc(c[anyName], func(a, b int) int { return len(sheet.Words(header[a])) - len(sheet.Words(header[b])) })
+	if c.hasName() {
+		c[unknown] = append(c[unknown], c[vagueName]...)
+	} else {
+		c[fullName] = c[vagueName]
+	}
+	c[vagueName] = nil
+	// Of two columns for one thing, the first is read.
 	for _, single := range []role{fullName, anyName, givenName, middleName, familyName, namePrefix, nameSuffix, company, status, nextContact} {
 		if len(c[single]) > 1 {
 			c[single], c[unknown] = c[single][:1], append(c[unknown], c[single][1:]...)
@@ -115,6 +127,10 @@ func columnsOf(header []string) (c columns) {
 	return c
 }
 
+func (c *columns) hasName() bool {
+	return len(c[fullName])+len(c[anyName])+len(c[givenName])+len(c[familyName]) > 0
+}
+
 // scoreHeader counts the columns that an import reads. A header names people or numbers, and holds no number itself.
 func scoreHeader(cells []string) (score int) {
 	const digitsOfANumber = 6
@@ -125,7 +141,7 @@ func scoreHeader(cells []string) (score int) {
 		}
 		switch roleOf(cell) {
 		case unknown:
-		case fullName, anyName, givenName, familyName:
+		case fullName, anyName, vagueName, givenName, familyName:
 			// A name outweighs a title such as "Phone list".
 			score, isEnough = score+2, true
 		case mobile, phone:

@@ -69,7 +69,8 @@ func (p person) entry() entry {
 	name = cmp.Or(name, company, phone)
 	e := entry{line: p.line, ContactDraft: ContactDraft{ContactFields{cut(name, maxName), phone, "", p.nextContactAt}, p.status}, causes: p.causes}
 	switch {
-	case name == "":
+	// A line of dashes is nobody.
+	case phone == "" && strings.Trim(name, "-_=*`~.#|;, ") == "":
 		e.causes = []Cause{NoNameOrPhone}
 	case strings.ContainsAny(phone, "eE") && roundedNumber.MatchString(phone):
 		e.causes = []Cause{RoundedPhone}

@@ -33,13 +33,13 @@ func TestAnImportSaysWhatItAddedAndSkipped(t *testing.T) {
 	file := "Mes contacts\n\nNom;Téléphone;Ville;Note\n" +
 		"\"Dupont; Zoé\";0612345678\n" +
 		"léa  roux;06 98 76 54 32\n" +
-		";;Nantes\n" +
+		"---;;Nantes\n" +
 		"\"Dupont; Zoé\";06 12 34 56 78\n" +
 		"Marc;3,36123E+10\n" +
 		"Martin; Paul;0611111111;Lyon;Ami\n" +
 		"Sam;;;Du club\nSam;;;Du marché\n"
 	require.Equal(t, contact.ContactImport{Added: 3, Skipped: 5, IgnoredColumns: []string{"Ville"}, Remarks: []contact.ImportRemark{
-		{Line: 6, Cause: contact.NoNameOrPhone, Skipped: true},
+		{Line: 6, Name: "---", Cause: contact.NoNameOrPhone, Skipped: true},
 		{Line: 8, Name: "Marc", Cause: contact.RoundedPhone, Skipped: true},
 		{Line: 9, Name: "Martin", Cause: contact.ExtraCells, Skipped: true},
 		{Line: 5, Name: "léa roux", Cause: contact.Duplicate, Skipped: true},
@@ -91,6 +91,7 @@ func TestARefusedFileAddsNothing(t *testing.T) {
 	send(me, string(apptest.MP4(99))).Fails(415, "not_text")
 	send(me, "").Fails(422, "empty_file")
 	send(me, "Zoé;0612345678\nLéa;Mobile;0698765432").Fails(422, "no_header")
+	send(me, "Qui;Téléphone\nZoé;0612345678").Fails(422, "no_header")
 	send(me, "Name,Phone\nAda,1\n\"Bea,2\nCy,3\n").Invalid("line.3", "unclosed_quote")
 	send(me, "BEGIN:VCARD\nFN:Ada\nEND:VCARD\nBEGIN:VCARD\nFN:Bea").Invalid("line.4", "unfinished_card")
 	send(me, numbered(100_001)).Fails(413, "too_many_rows")

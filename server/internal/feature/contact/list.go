@@ -20,7 +20,7 @@ var everyStatus = []string{string(Fresh), string(InTouch), string(FollowUp)}
 
 // listRequest has a cursor of its own, since a page.Key cannot hold a name.
 type listRequest struct {
-	Cursor string `query:"cursor" maxLength:"256" doc:"The nextCursor of the page before."`
+	Cursor string `query:"cursor" maxLength:"448" doc:"The nextCursor of the page before."`
 	Limit  int32  `query:"limit" default:"30" minimum:"1" maximum:"100"`
 	Query  string `query:"q" maxLength:"100" doc:"Words of the name or the note, or digits of a number."`
 	Status Status `query:"status"`

@@ -29,6 +29,10 @@ func parseTable(content []byte) (parsed, error) {
 		return parsed{}, err
 	}
 	c := columnsOf(table.Header)
+	if !c.hasName() && c[unknown] != nil {
+		// The names are likely there, under a word that we don't know.
+		return parsed{}, sheet.ErrNoHeader
+	}
 	var dates sheet.Dates
 	if c[nextContact] != nil {
 		if err := table.Each(func(row sheet.Row) { dates.Observe(row.Cell(c[nextContact][0])) }); err != nil {

@@ -134,7 +134,10 @@ func (l *cardLines) next(isOld bool) property {
 	head, _, _ := cutHead(whole)
 	isQuoted := bytes.Contains(bytes.ToUpper(head), []byte("QUOTED-PRINTABLE"))
 	for len(whole) > 0 && len(l.rest) > 0 {
-		if isQuoted && whole[len(whole)-1] == '=' && !bytes.HasPrefix(l.rest, []byte("END:VCARD")) {
+		if isQuoted {
+			whole = bytes.TrimRight(whole, " \t")
+		}
+		if isQuoted && bytes.HasSuffix(whole, []byte("=")) && !bytes.HasPrefix(l.rest, []byte("END:VCARD")) {
 			whole = append(whole[:len(whole)-1], l.physical()...)
 		} else if l.rest[0] != ' ' && l.rest[0] != '\t' {
 			break
@@ -193,33 +196,32 @@ func (p property) decode(value []byte, isOld bool) string {
 		value = unquote(value)
 	}
 	// A file that was saved again is in its new character set, whatever its cards still say.
-	decoded := sheet.Decode(value)
-	if _, after, isNamed := strings.Cut(p.parameters, "CHARSET="); isNamed && !bytes.Equal(decoded, value) {
+	decoded := sheet.Decode(string(value))
+	if _, after, isNamed := strings.Cut(p.parameters, "CHARSET="); isNamed && decoded != string(value) {
 		name, _, _ := strings.Cut(after, ";")
 		if charset, err := htmlindex.Get(strings.Trim(name, `"`)); err == nil && name != "UTF-8" {
-			decoded, _ = charset.NewDecoder().Bytes(value) // what it cannot read becomes U+FFFD
+			decoded, _ = charset.NewDecoder().String(string(value)) // what it cannot read becomes U+FFFD
 		}
 	}
 	escapes := unescape
 	if isOld {
 		escapes = unescapeOld
 	}
-	return text.Tidy(plainLines.Replace(escapes.Replace(string(decoded))))
+	return text.Tidy(plainLines.Replace(escapes.Replace(decoded)))
 }
 
 // unquote decodes quoted-printable. The standard reader refuses the long lines that joining makes.
 func unquote(value []byte) []byte {
-	value = bytes.TrimSuffix(value, []byte("="))
+	value = bytes.TrimSuffix(bytes.TrimRight(value, " \t"), []byte("="))
 	plain := make([]byte, 0, len(value))
 	for i := 0; i < len(value); i++ {
-		b := value[i : i+1]
 		if value[i] == '=' && i+2 < len(value) {
 			if decoded, err := hex.AppendDecode(plain, value[i+1:i+3]); err == nil {
 				plain, i = decoded, i+2
 				continue
 			}
 		}
-		plain = append(plain, b...)
+		plain = append(plain, value[i])
 	}
 	return plain
 }

@@ -45,7 +45,6 @@ type Table struct {
 // Read finds the table in what Open gave. The separator and the header are those that score highest,
 // where score counts the columns that the caller knows, and is 0 for a row that cannot be its header.
 func Read(content []byte, score func(cells []string) int) (*Table, error) {
-	content = Decode(content)
 	var table *Table
 	best := 0
 	// On a tie the rarer separator wins, so that a lone column keeps its commas.
@@ -62,7 +61,7 @@ func Read(content []byte, score func(cells []string) int) (*Table, error) {
 		}
 	}
 	if table == nil {
-		return nil, errNoHeader
+		return nil, ErrNoHeader
 	}
 	return table, nil
 }
@@ -142,7 +141,8 @@ func (r reader) next() (Row, error) {
 			return Row{}, AtLine(unclosedQuote, line)
 		}
 		for i, cell := range cells {
-			cells[i] = unguard(text.Tidy(cell))
+			// Cell by cell, since rows from two programs can end up in one file.
+			cells[i] = unguard(text.Tidy(Decode(cell)))
 		}
 		if len(withoutEmptyEnd(cells)) > 0 {
 			return Row{line, cells}, nil

@@ -28,7 +28,7 @@ var (
 	errWorkbook    = fault.Define(http.StatusUnsupportedMediaType, "workbook")
 	errNotText     = fault.Define(http.StatusUnsupportedMediaType, "not_text")
 	errEmpty       = fault.Define(http.StatusUnprocessableEntity, "empty_file")
-	errNoHeader    = fault.Define(http.StatusUnprocessableEntity, "no_header")
+	ErrNoHeader    = fault.Define(http.StatusUnprocessableEntity, "no_header")
 
 	unclosedQuote = fault.DefineField("unclosed_quote")
 )
@@ -80,10 +80,10 @@ func endLinesAlike(content []byte) []byte {
 }
 
 // Decode gives UTF-8. What is not UTF-8 already is what Excel and Outlook write, Windows-1252.
-func Decode(content []byte) []byte {
-	if utf8.Valid(content) {
+func Decode(content string) string {
+	if utf8.ValidString(content) {
 		return content
 	}
-	decoded, _ := charmap.Windows1252.NewDecoder().Bytes(content) // every byte has a character
+	decoded, _ := charmap.Windows1252.NewDecoder().String(content) // every byte has a character
 	return decoded
 }

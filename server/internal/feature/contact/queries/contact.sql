@@ -27,7 +27,7 @@ ORDER BY c.sort_name, c.id LIMIT @row_limit;
 -- name: Search :many
 SELECT c.* FROM contacts c
 WHERE c.owner_id = @owner_id AND (c.sort_name, c.id) > (@after_name::text, @after_id::uuid) AND c.status = ANY(@statuses::text[])
-  AND (c.search_text LIKE ALL (ARRAY(SELECT containing(word) FROM unnest(@words::text[]) word)) OR c.numbers LIKE ANY (@number_patterns::text[]))
+  AND ((c.sort_name || ' ' || c.search_note) LIKE ALL (ARRAY(SELECT containing(word) FROM unnest(@words::text[]) word)) OR c.numbers LIKE ANY (@number_patterns::text[]))
 ORDER BY c.sort_name, c.id LIMIT @row_limit;
 
 -- name: ListDue :many
