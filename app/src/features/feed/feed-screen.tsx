@@ -1,11 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { FlatList, Pressable, ScrollView, View } from 'react-native';
 
 import type { Post } from '@/core/api';
 import { useI18n } from '@/core/i18n';
@@ -29,17 +28,16 @@ import { PostSheet } from './writing/post-sheet';
 
 const topZone = 120;
 
-// The key keeps a recycled row from inheriting another post's state.
 const renderPost = ({ item }: { item: Post }) => (
   <View className="pb-3">
-    <PostCard key={item.id} post={item} />
+    <PostCard post={item} />
   </View>
 );
 
 export function FeedScreen() {
   const { t } = useI18n();
   const isWide = useIsWide();
-  const list = useRef<FlashListRef<Post>>(null);
+  const list = useRef<FlatList<Post>>(null);
   const [search, setSearch] = useState<{ q?: string }>();
   const [isWriting, setIsWriting] = useState(false);
   const { pages, newCount, setIsAtTop, catchUp } = useFeed(search?.q);
@@ -76,12 +74,14 @@ export function FeedScreen() {
     <Frame title={t('shell.community')} width="wide" actions={actions}>
       <View className={cx(columnOf('wide'), 'flex-1 flex-row gap-6')}>
         <View className="flex-1">
-          <FlashList
+          {/* In a browser, FlashList measures its rows as empty while a post is open, and loses the reader's place. */}
+          <FlatList
             ref={list}
             data={pages.data}
             keyExtractor={({ id }) => id}
             renderItem={renderPost}
-            maintainVisibleContentPosition={{ disabled: true }}
+            windowSize={9}
+            scrollEventThrottle={50}
             showsVerticalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             refreshControl={useRefreshControl()}
