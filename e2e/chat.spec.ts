@@ -44,7 +44,11 @@ test('two people chat live, with badges and read marks', async ({ page, team, an
   await expect(marks(benPage, 'Read')).toHaveCount(1);
 });
 
-test('with the socket cut, the 30 s poll misses nothing and shows nothing twice', async ({ page, team, anotherPage }) => {
+test('with the socket cut, the 30 s poll misses nothing and shows nothing twice', async ({
+  page,
+  team,
+  anotherPage,
+}) => {
   const { ana, ben, id } = await pairUp(team);
   const benPage = await anotherPage();
   let isCut = false;

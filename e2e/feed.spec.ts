@@ -36,7 +36,10 @@ test('a post with a picture and a mention is liked, commented on, edited and del
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await button(page, 'Publish').click();
   await expect(article(page, 'Thanks')).toHaveCount(1);
-  await expect(page.getByRole('link', { name: 'example.org/tips' })).toHaveAttribute('href', 'https://example.org/tips');
+  await expect(page.getByRole('link', { name: 'example.org/tips' })).toHaveAttribute(
+    'href',
+    'https://example.org/tips',
+  );
 
   const other = await anotherPage();
   await open(other, friend, '/notifications');
@@ -114,7 +117,9 @@ test('a long feed scrolls, holds still for new posts, is searched and ranks its 
 
   await page.getByRole('tab', { name: 'Leaderboard' }).click();
   await page.getByRole('tab', { name: 'This month' }).click();
-  await expect(page.getByRole('listitem').filter({ hasText: 'Wanda Writer', visible: true })).toContainText('10 points');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Wanda Writer', visible: true })).toContainText(
+    '10 points',
+  );
   await expect(shown(page, 'Your rank: 2')).toBeVisible();
   await expect(shown(page, /48 points to reach .Bronze/)).toBeVisible();
   await button(page, /^My points/).click();

@@ -35,7 +35,9 @@ function Rung({ level, standing }: { level: Level; standing: Standing }) {
   return (
     <View className={cx('gap-2', isMine && '-mx-2 rounded-md border border-gold-bright p-2')}>
       <View className="flex-row items-center gap-3">
-        <View className={cx('h-9 w-9 items-center justify-center rounded-full', isReached ? 'bg-gold-soft' : 'bg-sunken')}>
+        <View
+          className={cx('h-9 w-9 items-center justify-center rounded-full', isReached ? 'bg-gold-soft' : 'bg-sunken')}
+        >
           <Icon icon={isMine ? Medal : isReached ? Check : Lock} size={18} tone={isReached ? 'gold' : 'muted'} />
         </View>
         <Text variant="label" userText className="flex-1">

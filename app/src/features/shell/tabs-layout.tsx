@@ -70,7 +70,11 @@ export function TabsLayout() {
   const isWide = useIsWide();
   return (
     <TabActionContext value={isWide ? null : <MenuLink />}>
-      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => (isWide ? null : <TabBar />)} />
+      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => (isWide ? null : <TabBar />)}>
+        {['index', 'courses', 'community', 'team', 'messages'].map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
     </TabActionContext>
   );
 }

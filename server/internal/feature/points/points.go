@@ -51,7 +51,9 @@ func (s *Service) Register(r *api.Router) {
 	api.Handle(r, api.Op{ID: "getLeaderboard", Route: "GET /leaderboard", Access: api.Member, Summary: "Get the top of the ranking and my own rank"},
 		s.getLeaderboard)
 	api.Handle(r, api.Op{ID: "getStanding", Route: "GET /points", Access: api.Member, Summary: "Get my points, my level and the next one"},
-		func(ctx context.Context, caller api.Caller, _ *api.None) (Standing, error) { return s.StandingOf(ctx, caller) })
+		func(ctx context.Context, caller api.Caller, _ *api.None) (Standing, error) {
+			return s.StandingOf(ctx, caller)
+		})
 	api.Handle(r, api.Op{ID: "listPointDays", Route: "GET /points/history", Access: api.Member, Summary: "List what I earned each day, latest first"},
 		s.listDays)
 }
