@@ -4,6 +4,7 @@ import { call, type Contact, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
 import { optional } from '@/core/optional';
+import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
 import { DueField } from '@/features/due';
@@ -76,6 +77,7 @@ export function ContactSheet({ contact, onClose, onAdded }: ContactSheetProps) {
       />
       <Field label={t('contact.note')} multiline rows={3} {...form.field('note')} />
       <Submit form={form} label={t('common.save')} />
+      <DiscardChanges form={form} onDone={onClose} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { ApiError, call, type Goal, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
 import { useIsOnline, useWrite } from '@/core/queries';
+import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
 import { Button } from '@/ui/button';
@@ -81,6 +82,7 @@ export function GoalSheet({ goal, onClose }: { goal?: Goal; onClose: () => void 
         error={form.errorOf('deadline')}
       />
       <Submit form={form} label={t('common.save')} />
+      <DiscardChanges form={form} onDone={onClose} />
       {goal && (
         <Button
           kind="danger"

@@ -5,6 +5,7 @@ import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
 import { optional } from '@/core/optional';
 import { useIsOnline } from '@/core/queries';
+import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
 import { DueField } from '@/features/due';
@@ -45,6 +46,7 @@ export function TaskSheet({ task, onClose, onSaved, onDelete }: TaskSheetProps) 
         error={form.errorOf('dueAt')}
       />
       <Submit form={form} label={t('common.save')} />
+      <DiscardChanges form={form} onDone={onClose} />
       {task && (
         <Button
           kind="danger"

@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"sync"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/google/uuid"
@@ -33,11 +34,16 @@ type Service struct {
 	queries   *store.Queries
 	throttle  *throttle.Throttle
 	importing *semaphore.Weighted
+	// turns holds, for each member who is importing, a channel that closes when they are done.
+	turns sync.Map
 }
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	return &Service{deps.Pool, store.New(deps.Pool), throttle.New(deps.Pool, deps.Clock), semaphore.NewWeighted(bytesImportedAtOnce)}
+	return &Service{
+		pool: deps.Pool, queries: store.New(deps.Pool), throttle: throttle.New(deps.Pool, deps.Clock),
+		importing: semaphore.NewWeighted(bytesImportedAtOnce),
+	}
 }
 
 // Status is how far a member has got with a contact.

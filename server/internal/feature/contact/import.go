@@ -76,6 +76,11 @@ func (s *Service) importFile(ctx context.Context, caller api.Caller, _ *api.None
 	if err := s.throttle.Take(ctx, importLimit, caller.ProfileID.String()); err != nil {
 		return ContactImport{}, err
 	}
+	endTurn, err := s.awaitTurn(ctx, caller.ProfileID)
+	if err != nil {
+		return ContactImport{}, err
+	}
+	defer endTurn()
 	file, err := read()
 	if err != nil {
 		return ContactImport{}, err
@@ -90,6 +95,21 @@ func (s *Service) importFile(ctx context.Context, caller api.Caller, _ *api.None
 		return ContactImport{}, err
 	}
 	return db.InTx(ctx, s.pool, func(tx pgx.Tx) (ContactImport, error) { return add(ctx, store.New(tx), caller.ProfileID, list) })
+}
+
+// awaitTurn lets a member hold one file in memory at a time.
+func (s *Service) awaitTurn(ctx context.Context, profileID uuid.UUID) (end func(), err error) {
+	for done := make(chan struct{}); ; {
+		other, isTaken := s.turns.LoadOrStore(profileID, done)
+		if !isTaken {
+			return func() { s.turns.Delete(profileID); close(done) }, nil
+		}
+		select {
+		case <-other.(chan struct{}):
+		case <-ctx.Done():
+			return nil, ctx.Err()
+		}
+	}
 }
 
 func add(ctx context.Context, q *store.Queries, ownerID uuid.UUID, list parsed) (ContactImport, error) {

@@ -139,13 +139,16 @@ func (l *cardLines) next(isOld bool) property {
 		}
 		if isQuoted && bytes.HasSuffix(whole, []byte("=")) && !bytes.HasPrefix(l.rest, []byte("END:VCARD")) {
 			whole = append(whole[:len(whole)-1], l.physical()...)
-		} else if l.rest[0] != ' ' && l.rest[0] != '\t' {
-			break
-		} else if isOld {
-			whole = append(whole, l.physical()...)
-		} else {
-			whole = append(whole, l.physical()[1:]...)
+			continue
 		}
+		if l.rest[0] != ' ' && l.rest[0] != '\t' {
+			break
+		}
+		folded := l.physical()
+		if !isOld {
+			folded = folded[1:]
+		}
+		whole = append(whole, folded...)
 	}
 	head, value, found := cutHead(whole)
 	if found {

@@ -27,7 +27,7 @@ type Row struct {
 	Cells []string
 }
 
-// Cell gives a column's cell, and nothing for -1.
+// Cell gives a column's cell, and nothing where the row has none.
 func (r Row) Cell(column int) string {
 	if column < 0 || column >= len(r.Cells) {
 		return ""
