@@ -108,6 +108,8 @@ func TestSearchFindsCommonAndRareWordsInOrder(t *testing.T) {
 		expected = append(expected, fmt.Sprint(n, " tea"))
 	}
 	assert.Equal(t, expected, tm.bob.texts("/posts?limit=2&q=tea"))
+	assert.Equal(t, expected, tm.bob.texts("/posts?limit=2&q=te"))
+	assert.Empty(t, tm.bob.texts("/posts?q=x"))
 	assert.Len(t, tm.bob.texts("/posts?limit=50&q=coffee"), 188)
 }
 

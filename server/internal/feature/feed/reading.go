@@ -2,6 +2,7 @@ package feed
 
 import (
 	"context"
+	"regexp"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +13,8 @@ import (
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/page"
 )
+
+var trigram = regexp.MustCompile(`([\pL\pN]\pM*){3}`)
 
 // Writing is what a post and a comment share.
 type Writing struct {
@@ -90,7 +93,8 @@ func (s *Service) listPosts(ctx context.Context, caller api.Caller, in *postsReq
 		})
 	} else {
 		rows, err = s.queries.SearchPosts(ctx, store.SearchPostsParams{
-			ViewerID: caller.ProfileID, BeforeTime: before.Time(), BeforeID: before.ID, RowLimit: in.Fetch(), Q: in.Q,
+			ViewerID: caller.ProfileID, BeforeTime: before.Time(), BeforeID: before.ID, RowLimit: in.Fetch(),
+			Q: in.Q, HasTrigram: trigram.MatchString(in.Q),
 		})
 	}
 	return page.Of(in.Request, rows, func(row store.PostCard) (Post, page.Key) { return s.postOf(row), page.At(row.CreatedAt, row.ID) }), err

@@ -33,8 +33,8 @@ ORDER BY top.points DESC, top.profile_id;
 -- name: GetRank :one
 SELECT mine.points, (1
   + (SELECT count(*) FROM point_scores s WHERE s.period = period_of(@day::date) AND s.points > mine.points)
-  - (SELECT count(*) FROM unranked_profiles u
-     WHERE (SELECT s.points FROM point_scores s WHERE s.profile_id = u.id AND s.period = period_of(@day::date)) > mine.points)
+  - (SELECT count(*) FROM unnest(ARRAY(SELECT u.id FROM unranked_profiles u)) unranked
+     WHERE (SELECT s.points FROM point_scores s WHERE s.profile_id = unranked AND s.period = period_of(@day::date)) > mine.points)
 )::int AS rank
 FROM (
   SELECT coalesce(max(s.points), 0)::int AS points FROM point_scores s WHERE s.profile_id = @profile_id AND s.period = period_of(@day::date)

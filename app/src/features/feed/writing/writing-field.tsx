@@ -1,15 +1,14 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import { limits, type Mention } from '@/core/api';
 import { useI18n } from '@/core/i18n';
 import { queryFor } from '@/core/queries';
 import { useMe } from '@/core/session/me';
 import { Avatar } from '@/ui/avatar';
-import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
 
 import { caretAfter, mentionsIn, nameBeingTyped } from '../mentions';
 import type { Writing } from './use-writing';
@@ -32,6 +31,7 @@ export function WritingField({ writing, ...field }: WritingFieldProps) {
   const mentions = mentionsIn(text, values.mentions);
   const isFull = mentions.length >= maxMentions;
   const typed = isFull ? undefined : nameBeingTyped(text, caret, mentions);
+  const hint = isFull ? t('feed.mentionLimit', { max: maxMentions }) : t('feed.mentionHint');
 
   function change(next: string) {
     setCaret(caretAfter(text, next));
@@ -54,7 +54,7 @@ export function WritingField({ writing, ...field }: WritingFieldProps) {
         value={text}
         onChangeText={change}
         error={writing.errorOf('text')}
-        hint={isFull ? t('feed.mentionLimit', { max: maxMentions }) : t('feed.mentionHint')}
+        hint={typed === undefined ? hint : undefined}
         limit={writing.textLimit}
         readOnly={writing.isSending}
       />
@@ -66,21 +66,26 @@ export function WritingField({ writing, ...field }: WritingFieldProps) {
 function Suggestions({ q, onChoose }: { q: string; onChoose: (person: Mention) => void }) {
   const me = useMe();
   const { data } = useQuery({
-    ...queryFor('listMembers', { q: q.trim() || undefined, limit: 4 }),
+    ...queryFor('listMembers', { q: q.trim() || undefined, limit: 8 }),
     placeholderData: keepPreviousData,
   });
   const people = data?.items.filter(({ id }) => id !== me?.id) ?? [];
-  if (people.length === 0) return null;
+  // One row, so that it fits between the field and the keyboard.
   return (
-    <Card flush>
-      {people.map(({ id, displayName: name = '', avatarUrl }) => (
-        <ListRow
+    <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerClassName="min-h-11 gap-2">
+      {people.map(({ id, displayName: name, avatarUrl }) => (
+        <Pressable
           key={id}
-          title={name}
-          leading={<Avatar name={name} url={avatarUrl} size={32} />}
+          role="button"
           onPress={() => onChoose({ id, name })}
-        />
+          className="flex-row items-center gap-2 rounded-full border border-outline bg-surface pe-4 ps-1.5 -outline-offset-2 hover:bg-ground active:bg-sunken"
+        >
+          <Avatar name={name} url={avatarUrl} size={32} />
+          <Text variant="label" userText>
+            {name}
+          </Text>
+        </Pressable>
       ))}
-    </Card>
+    </ScrollView>
   );
 }

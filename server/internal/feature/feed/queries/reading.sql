@@ -4,18 +4,19 @@ WHERE (p.created_at, p.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY p.created_at DESC, p.id DESC LIMIT @row_limit;
 
 -- A common word fills the page from the latest posts. Only when it doesn't are all matches read, through the trigram index.
+-- A text without a trigram would read that whole index, so it goes on through the posts instead.
 -- name: SearchPosts :many
 SELECT p.* FROM post_cards(@viewer_id) p
 WHERE p.id = ANY(coalesce(
-  (SELECT array_agg(found.id) FROM (
+  (SELECT coalesce(array_agg(found.id), '{}') FROM (
     SELECT latest.id FROM (
       SELECT v.id, v.created_at, v.search_text FROM visible_posts(@viewer_id) v
       WHERE (v.created_at, v.id) < (@before_time::timestamptz, @before_id::uuid)
-      ORDER BY v.created_at DESC, v.id DESC LIMIT 20 * @row_limit::int
+      ORDER BY v.created_at DESC, v.id DESC LIMIT CASE WHEN @has_trigram::boolean THEN 20 * @row_limit::int END
     ) latest
     WHERE latest.search_text LIKE (SELECT containing(@q::text))
     ORDER BY latest.created_at DESC, latest.id DESC LIMIT @row_limit::int
-  ) found HAVING count(*) = @row_limit::int),
+  ) found HAVING count(*) = @row_limit::int OR NOT @has_trigram::boolean),
   ARRAY(
     SELECT matching.id FROM (
       SELECT v.id, v.created_at FROM visible_posts(@viewer_id) v WHERE v.search_text LIKE (SELECT containing(@q::text)) OFFSET 0
