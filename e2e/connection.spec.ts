@@ -1,6 +1,4 @@
-import { expect, signInByCookie, test } from './support/index.ts';
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { expect, open, shown, signInByCookie, test } from './support/index.ts';
 
 test('after 10 s without an answer, the cached list stays under a retry banner', async ({ page, team }) => {
   await team.course('Kept on this device', [{ title: 'One' }]);
@@ -52,4 +50,20 @@ test('two tabs share a sign-in, and a sign-out', async ({ page, context, team })
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('button', { name: 'Sign out' }).last().click();
   await expect(other).toHaveURL(/\/welcome$/);
+});
+
+test('a list that comes back from the disk is brought up to date', async ({ page, team }) => {
+  await team.course('Kept on disk', [{ title: 'One' }]);
+  await open(page, await team.member(), '/courses');
+  await expect(shown(page, 'Kept on disk')).toBeVisible();
+  await page.route('**/courses', (route) => (route.request().isNavigationRequest() ? route.continue() : route.abort()));
+  await expect(async () => {
+    await page.reload();
+    await expect(shown(page, 'Kept on disk')).toBeVisible({ timeout: 3000 });
+  }).toPass();
+
+  await page.unrouteAll();
+  await team.course('Added since', [{ title: 'One' }]);
+  await page.reload();
+  await expect(shown(page, 'Added since')).toBeVisible();
 });

@@ -1,7 +1,4 @@
-import { expect, LAPTOP, PASSWORD, samplePhoto, signInByCookie, test } from './support/index.ts';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { button, expect, LAPTOP, PASSWORD, samplePhoto, shown, signInByCookie, test } from './support/index.ts';
 
 async function fillAccount(page, name, email) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);

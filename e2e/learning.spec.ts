@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { expect, quizOf, samplePhoto, sampleVideo, signInByCookie, test } from './support/index.ts';
+import { button, expect, quizOf, samplePhoto, sampleVideo, shown, signInByCookie, test } from './support/index.ts';
 import type { Page } from '@playwright/test';
 import type { NewLesson } from '../app/src/core/api/types.gen.ts';
 import type { Team } from './support/index.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const courseProgress = (page: Page) => page.getByRole('progressbar', { name: 'Course progress' });
 
 const threeLessons = [{ title: 'Welcome', questions: quizOf(10) }, { title: 'Products' }, { title: 'Customers' }];

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { expect, LAPTOP, type Person, samplePhoto, sampleVideo, signInByCookie, Team, test } from './support/index.ts';
+import {
+  button,
+  expect,
+  field,
+  LAPTOP,
+  open,
+  type Person,
+  samplePhoto,
+  sampleVideo,
+  signInByCookie,
+  Team,
+  test,
+} from './support/index.ts';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const text = (page: Page, words: string | RegExp) => page.getByText(words, { exact: true }).filter({ visible: true });
-
-async function open(page: Page, person: Person, path: string) {
-  await signInByCookie(page, person);
-  await page.goto(`${person.api.origin}/app${path}`);
-}
 
 async function chooseFile(page: Page, name: string, file: Awaited<ReturnType<typeof samplePhoto>>) {
   const chooser = page.waitForEvent('filechooser');

@@ -32,8 +32,9 @@ export function usePages<Id extends ListId>(id: Id, input: Input<Id>, options: R
   const query = useInfiniteQuery({
     queryKey: [id, input, 'pages'],
     queryFn: async ({ pageParam }) =>
-      (await call(id, { ...input, cursor: pageParam })) as { items: ItemOf<Id>[]; nextCursor?: string },
-    initialPageParam: undefined as string | undefined,
+      (await call(id, { ...input, cursor: pageParam || undefined })) as { items: ItemOf<Id>[]; nextCursor?: string },
+    // Not undefined, which would come back from the disk as null.
+    initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     ...options,
     subscribed: useIsFocused(),
