@@ -3,7 +3,7 @@ import { queryClient } from '../cache';
 
 export const threadReads: OperationId[] = ['getConversation', 'listMessages'];
 export const messageReads: OperationId[] = ['getBadges', 'listConversations'];
-export const notificationReads: OperationId[] = ['getBadges', 'listNotifications', 'getHome'];
+export const notificationReads: OperationId[] = ['getBadges', 'listNotifications', 'getHome', 'listCases', 'listTasks'];
 
 const stale = new Set<unknown>();
 let running: Promise<void> | undefined;

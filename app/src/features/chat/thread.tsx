@@ -10,7 +10,7 @@ import { openProfile, PersonAvatar } from '@/features/community';
 import { useBlocking, useSafetyItems } from '@/features/moderation';
 import { Menu } from '@/ui/menu';
 import { Notice } from '@/ui/notice';
-import { useIsWide } from '@/ui/theme';
+import { cx, useIsWide } from '@/ui/theme';
 
 import { Composer } from './composer';
 import { MessageList } from './message-list';
@@ -68,7 +68,7 @@ export function Thread({ id }: { id: string }) {
         ))
       }
     >
-      <View className={columnOf('wide')}>
+      <View className={cx(columnOf('wide'), 'border-t border-line')}>
         <ReadState query={conversation ? thread : details} />
       </View>
       {conversation && thread.data ? (
