@@ -23,5 +23,6 @@ CREATE TABLE resources (
 );
 CREATE INDEX ON resources (folder_id, position, id);
 CREATE INDEX ON resources (folder_id, position) WHERE kind = 'image';
-CREATE INDEX ON resources USING gin (search_text gin_trgm_ops);
+-- Search walks this and stops at a full page. At a Board's size, trigrams cost more, above all for the first letters typed.
+CREATE INDEX ON resources (position, id);
 CREATE INDEX ON resources (created_by);

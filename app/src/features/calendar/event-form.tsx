@@ -106,7 +106,7 @@ export function EventFormFields({ form }: { form: EventForm }) {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        placeholder="https://"
+        placeholder={isolate('https://')}
         {...form.field('videoLink')}
       />
       <Field label={t('calendar.description')} multiline rows={3} {...form.field('description')} />

@@ -58,10 +58,13 @@ export function MonthGrid({ month, today, events, chosenDay, onChooseDay, onChoo
           </Text>
         </View>
         <View className={isWide ? 'w-full gap-0.5' : 'flex-row gap-0.5'}>
-          {ofDay.slice(0, marksPerDay).map(({ id, title }) =>
+          {ofDay.slice(0, marksPerDay).map(({ id, title, startsAt }) =>
             isWide ? (
               <View key={id} className="rounded-sm bg-accent-soft px-1 py-0.5">
-                <Text variant="caption" tone="accent" userText numberOfLines={ofDay.length > 1 ? 1 : 2}>
+                <Text variant="caption" tone="accent" numberOfLines={1}>
+                  {format.time(startsAt)}
+                </Text>
+                <Text variant="caption" userText numberOfLines={1}>
                   {title}
                 </Text>
               </View>
@@ -76,7 +79,7 @@ export function MonthGrid({ month, today, events, chosenDay, onChooseDay, onChoo
 
   const turn = (months: number) => () => onChooseMonth(month.plus({ months }));
   return (
-    <Card flush className="p-1.5">
+    <Card flush className={cx('p-1.5', isWide && 'mt-2')}>
       <View className="flex-row items-center">
         <IconButton mirror icon={ChevronLeft} label={t('calendar.previousMonth')} onPress={turn(-1)} />
         <Text variant="title" center className="flex-1" aria-live="polite">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { call, limits, type Resource } from '@/core/api';
 import { useForm } from '@/core/form';
-import { useI18n } from '@/core/i18n';
+import { isolate, useI18n } from '@/core/i18n';
 import { usePages, useWrite } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Submit } from '@/core/screens/submit';
@@ -46,7 +46,7 @@ export function ResourceSheet({ resource, onClose }: Props) {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          placeholder="https://"
+          placeholder={isolate('https://')}
           {...form.field('url')}
         />
       )}

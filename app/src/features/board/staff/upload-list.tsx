@@ -16,6 +16,7 @@ function UploadRow({ upload }: { upload: Upload }) {
   const { title, failure } = upload;
   // An empty file is refused for its size.
   const isRefused = hasCode(failure, 'too_large', 'unsupported_type') || upload.file.size === 0;
+  const isUnreadable = hasCode(failure, 'unreadable_pdf', 'unreadable_picture', 'too_many_pixels');
   return (
     <View role="listitem" className="flex-row items-center py-2 pe-1 ps-4">
       <View className="flex-1 gap-1.5 pe-2">
@@ -30,7 +31,7 @@ function UploadRow({ upload }: { upload: Upload }) {
           <ProgressBar percent={upload.percent} label={title} />
         )}
       </View>
-      {failure && !isRefused ? (
+      {failure && !isRefused && !isUnreadable ? (
         <IconButton icon={RotateCw} label={t('common.retry')} onPress={() => retry(upload)} />
       ) : null}
       <IconButton icon={X} label={t('common.cancel')} onPress={() => dismiss(upload)} />
