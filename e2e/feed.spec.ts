@@ -148,6 +148,11 @@ test('rapid likes show at once and are collapsed, and a failed one is taken back
   await expect(page.getByRole('status').filter({ hasText: /\w/ })).toBeVisible();
   await expect(button(page, 'Like (0)')).toBeVisible();
   expect((await author.api.call('getPost', { id })).likeCount).toBe(0);
+
+  await page.context().setOffline(true);
+  await expect(button(page, 'Like (0)')).toBeDisabled();
+  await expect(button(page, 'Send')).toBeDisabled();
+  await expect(shown(page, 'This is what was last loaded')).toHaveCount(1);
 });
 
 test('a claim is warned about and waits for review, and staff pin an announcement', async ({

@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { FlatList, Pressable, ScrollView, View } from 'react-native';
+import { FlatList, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Post } from '@/core/api';
 import { useI18n } from '@/core/i18n';
@@ -37,6 +37,7 @@ const renderPost = ({ item }: { item: Post }) => (
 export function FeedScreen() {
   const { t } = useI18n();
   const isWide = useIsWide();
+  const hasRoomForPen = useWindowDimensions().width >= 360;
   const list = useRef<FlatList<Post>>(null);
   const [search, setSearch] = useState<{ q?: string }>();
   const [isWriting, setIsWriting] = useState(false);
@@ -66,7 +67,7 @@ export function FeedScreen() {
         label={t(search ? 'feed.endSearch' : 'feed.search')}
         onPress={toggleSearch}
       />
-      <IconButton icon={SquarePen} label={t('feed.new')} onPress={write} />
+      {hasRoomForPen && <IconButton icon={SquarePen} label={t('feed.new')} onPress={write} />}
     </>
   );
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { type Comment, hasCode, type Post } from '@/core/api';
 import { useI18n } from '@/core/i18n';
-import { usePages, useRead } from '@/core/queries';
-import { Loaded } from '@/core/screens/loaded';
+import { useIsOnline, usePages, useRead } from '@/core/queries';
+import { Loaded, ReadState } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
 import { PersonAvatar } from '@/features/community';
 import { VisibilityBadge } from '@/features/moderation';
@@ -41,17 +41,18 @@ export function PostScreen() {
 
 function Thread({ post, pages }: { post: Post; pages: ReturnType<typeof usePages<'listComments'>> }) {
   const { t } = useI18n();
+  const isOnline = useIsOnline();
   return (
     <>
       <PostCard post={post} isAlone />
       <Text variant="heading">
         {post.commentCount > 0 ? t('feed.comments', { count: post.commentCount }) : t('feed.noComments')}
       </Text>
+      {/* Offline, the post's banner speaks for its comments too. */}
+      {(isOnline || !pages.data) && <ReadState query={pages} />}
       {pages.loadMore && <Button kind="ghost" label={t('feed.earlierComments')} onPress={pages.loadMore} />}
       <View className="gap-2">
-        <Loaded query={pages}>
-          {(comments) => comments.map((comment) => <CommentRow key={comment.id} comment={comment} />).reverse()}
-        </Loaded>
+        {pages.data?.map((comment) => <CommentRow key={comment.id} comment={comment} />).reverse()}
       </View>
       {post.visibility === 'shown' && <NewComment postId={post.id} />}
     </>
