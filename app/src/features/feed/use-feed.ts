@@ -38,7 +38,7 @@ export function useFeed(q: string | undefined) {
     newCount: isWatching ? (news.data?.count ?? 0) : 0,
     setIsAtTop,
     /** Takes in the newer posts. The caller scrolls to the top. */
-    catchUp() {
+    catchUp: () => {
       setIsAtTop(true);
       setSeen({ latest, shownUpTo: latest });
       void refreshScreen();

@@ -73,7 +73,7 @@ function Suggestions({ q, onChoose }: { q: string; onChoose: (person: Mention) =
   // One row, so that it fits between the field and the keyboard.
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerClassName="min-h-11 gap-2">
-      {people.map(({ id, displayName: name, avatarUrl }) => (
+      {people.map(({ id, displayName: name = '', avatarUrl }) => (
         <Pressable
           key={id}
           role="button"
