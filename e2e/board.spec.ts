@@ -55,6 +55,10 @@ test('staff fill a folder with many files, and a member opens and shares them', 
   await button(staff, 'Move up').nth(1).click();
   const top = async (title: RegExp) => (await button(staff, title).boundingBox())?.y ?? NaN;
   await expect.poll(async () => (await top(/^Affiche/)) < (await top(/^Guide/))).toBe(true);
+  await choose(staff, 'Shop', 'Edit');
+  await field(staff, 'Title').fill('Unsaved');
+  await button(staff, 'Close').click();
+  await button(staff, 'Discard the changes').click();
   await choose(staff, 'Shop', 'Move to another folder');
   await button(staff, 'Archive').click();
   await expect(button(staff, /^Shop/)).toBeHidden();

@@ -95,6 +95,16 @@ test('staff plan a weekly series, a member books, and hears of changes', async (
   await expect(shown(page, /^Booked$/)).toBeVisible();
   await expect(button(page, 'Edit the event')).toBeHidden();
 
+  // A date that was only listed can be read offline, and not booked.
+  await button(page, 'Back').click();
+  await expect(button(page, /Team call.*Booked/)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, /^8 ?Apr.*Team call/).click();
+  await expect(button(page, 'Book my place')).toBeDisabled();
+  await page.context().setOffline(false);
+  await button(page, 'Back').click();
+  await button(page, /^1 ?Apr.*Team call/).click();
+
   await page.context().route('https://meet.example/**', (route) => route.fulfill({ body: 'The call' }));
   const joining = page.context().waitForEvent('page');
   await button(page, 'Join the video call').click();

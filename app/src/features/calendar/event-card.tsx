@@ -6,7 +6,9 @@ import { DateTime } from 'luxon';
 import { View } from 'react-native';
 
 import type { CalendarEvent } from '@/core/api';
+import { queryClient } from '@/core/cache';
 import { useI18n } from '@/core/i18n';
+import { queryFor, setRead } from '@/core/queries';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
@@ -46,12 +48,19 @@ export function EventBadges({ event, phase }: Props) {
   );
 }
 
+function openEvent(event: CalendarEvent) {
+  const { id } = event;
+  // A card holds the whole event, so its detail shows at once, and offline too.
+  if (!queryClient.getQueryData(queryFor('getEvent', { id }).queryKey)) setRead('getEvent', { id }, event);
+  router.push(`/events/${id}`);
+}
+
 /** An event in a list or on Home. It leads to its detail. */
 export function EventCard({ event }: { event: CalendarEvent }) {
   const { part, hours } = useEventWords();
   const phase = phaseOf(event, useNow());
   return (
-    <Card flush className="flex-row items-start gap-3 p-3" onPress={() => router.push(`/events/${event.id}`)}>
+    <Card flush className="flex-row items-start gap-3 p-3" onPress={() => openEvent(event)}>
       <DateTile event={event} phase={phase} />
       <View className="flex-1 gap-1">
         <Text variant="label" userText className={phase === 'cancelled' ? 'line-through' : undefined}>

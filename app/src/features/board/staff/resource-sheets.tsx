@@ -9,6 +9,7 @@ import { usePages, useWrite } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Submit } from '@/core/screens/submit';
 import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
@@ -37,8 +38,15 @@ export function ResourceSheet({ resource, onClose }: Props) {
     },
   });
 
+  async function leave() {
+    // A new resource keeps its draft.
+    const wouldLoseText = title && form.isChanged;
+    if (!wouldLoseText || (await confirm({ title: t('board.leaveTitle'), action: t('board.leave'), danger: true })))
+      onClose();
+  }
+
   return (
-    <Sheet isOpen title={t(`board.kind.${kind}`)} onClose={onClose}>
+    <Sheet isOpen title={t(`board.kind.${kind}`)} onClose={() => void leave()}>
       <Field label={t('board.title')} autoFocus {...form.field('title')} />
       {kind === 'link' && (
         <Field
