@@ -89,3 +89,15 @@ sql:
     schema: migrations
     queries: internal/feature/directory/queries
     gen: { go: { <<: *go, out: internal/feature/directory/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/account/queries
+    gen: { go: { <<: *go, out: internal/feature/account/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/push/queries
+    gen: { go: { <<: *go, out: internal/feature/push/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/video/queries
+    gen: { go: { <<: *go, out: internal/feature/video/store } }

@@ -9,7 +9,6 @@ import { appDir, fromRoot, root, serverDir } from '../lib/paths.ts';
 import { Failure, run } from '../lib/run.ts';
 import { step } from '../lib/step.ts';
 import type { Need } from '../setup/needs.ts';
-import { checkServerLayers } from './server-layers.ts';
 
 /** One part of `npm test`, which `npm run test:<name>` runs alone. */
 export interface Part {
@@ -52,9 +51,9 @@ export const parts: Record<string, Part> = {
     check: () => together(run('tsc', ['--noEmit', '-p', 'app']), run('tsc', ['-p', '.'])),
   },
   structure: {
-    about: 'the dependency rules of the app and the server',
-    needs: ['go'],
-    check: () => together(run('depcruise', ['app/src']), checkServerLayers()),
+    about: 'the dependency rules of the app',
+    needs: [],
+    check: () => run('depcruise', ['app/src']),
   },
   drift: {
     about: 'generated queries, contract and client are current',

@@ -22,12 +22,18 @@ const impersonal: OperationId[] = [
   'getCertificate',
   'listCertificates',
   'listLevels',
+  'listGoals',
+  'listContacts',
+  'listDueContacts',
+  'listEvents',
+  'getEvent',
 ];
 
 /** What may be written to disk. Staff queues hold other people's data and stay in memory. */
 const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
   ...impersonal,
   'getHome',
+  'listTasks',
   'listNotifications',
   'listConversations',
   'getConversation',
@@ -85,7 +91,8 @@ export async function openCache(profileId: string | null) {
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && keptOnDisk.has(query.queryKey[0]),
+      shouldDehydrateQuery: ({ state, queryKey: [id, input] }) =>
+        state.data !== undefined && keptOnDisk.has(id) && !(input as { q?: string }).q,
       shouldDehydrateMutation: () => false,
     },
   });

@@ -41,6 +41,8 @@ type serveCommand struct {
 	Web         string     `placeholder:"DIR" help:"The browser build, to serve at /app/."`
 	Demo        bool       `help:"Open a fictional team, in a data folder of its own."`
 	LogLevel    slog.Level `default:"info" help:"debug (each request), info, warn or error."`
+
+	Options app.Options `embed:""`
 }
 
 func (c *serveCommand) Run() error {
@@ -70,7 +72,7 @@ func (c *serveCommand) run(ctx context.Context) error {
 	}
 	defer listener.Close()
 	config := app.Config{
-		Clock: clock.System{}, PublicURL: c.origin(listener),
+		Clock: clock.System{}, PublicURL: c.origin(listener), Options: c.Options,
 		Log: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: c.LogLevel})),
 	}
 	if config.Web, err = c.openWeb(); err != nil {

@@ -45,6 +45,7 @@ type callTable map[string]func(s scene) call
 var callTables = []callTable{
 	baseCalls, courseCalls, feedCalls, chatCalls, moderationCalls,
 	taskCalls, goalCalls, contactCalls, calendarCalls, boardCalls, teamCalls,
+	accountCalls, pushCalls, videoCalls,
 }
 
 var baseCalls = callTable{

@@ -62,6 +62,14 @@ type Config struct {
 	// Web is the browser build, or nil to serve the API alone.
 	Web fs.FS
 	Log *slog.Logger
+	Options
+}
+
+// Options are the settings that go from the command line straight to a feature.
+type Options struct {
+	Mail  MailOptions  `embed:""`
+	Phone PhoneOptions `embed:""`
+	Video VideoOptions `embed:""`
 }
 
 // App is the whole server but its listener.
@@ -150,8 +158,13 @@ func New(c Config) *App {
 	} {
 		feature.Register(router)
 	}
-	home.New(home.Deps{Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications, Chat: a.Chat, Moderation: a.Moderation}).Register(router)
+	home.New(home.Deps{
+		Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications, Chat: a.Chat, Moderation: a.Moderation,
+	}).Register(router)
 	mux.Get("/ws", a.Live.Handler(live.Gate{Authenticate: a.Auth.Authenticate, MayJoin: a.Chat.MayJoin}))
+	a.addAccounts(router)
+	a.addPhones(router)
+	a.addVideo(router)
 	a.addPages(mux)
 
 	a.Handler, a.OpenAPI = mux, router.OpenAPI()

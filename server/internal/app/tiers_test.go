@@ -15,10 +15,10 @@ var tiers = [][]string{
 	{"internal/platform", "migrations"},
 	{"internal/feature/settings", "internal/feature/media", "internal/feature/notification", "internal/feature/points", "internal/feature/member", "internal/feature/access"},
 	{
-		"internal/feature/auth", "internal/feature/course", "internal/feature/feed", "internal/feature/chat", "internal/feature/directory",
+		"internal/feature/auth", "internal/feature/course", "internal/feature/feed", "internal/feature/chat", "internal/feature/directory", "internal/feature/push", "internal/feature/video",
 		"internal/feature/calendar", "internal/feature/board", "internal/feature/task", "internal/feature/goal", "internal/feature/contact",
 	},
-	{"internal/feature/team", "internal/feature/moderation", "internal/feature/home"},
+	{"internal/feature/team", "internal/feature/moderation", "internal/feature/home", "internal/feature/account"},
 	{"internal/app"},
 	{"internal/demo"},
 	{"cmd"},

@@ -1,3 +1,4 @@
+import { forgetDocuments } from '@/platform/documents';
 import { forgetPickedFiles } from '@/platform/files';
 import { forgetPictures } from '@/platform/picture';
 import { storage } from '@/platform/storage';
@@ -13,5 +14,6 @@ export async function forgetOthers(profileId: string | null) {
   // The keys go last, so that a wipe that was cut short is finished at the next launch.
   await forgetPictures();
   forgetPickedFiles();
+  forgetDocuments();
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }

@@ -5,6 +5,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useI18n } from '@/core/i18n';
 import { Screen } from '@/core/screens/screen';
 import { useMe } from '@/core/session/me';
+import { AccountSettings } from '@/features/account';
+import { PhoneSettings } from '@/features/phone';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
@@ -26,6 +28,8 @@ export function SettingsScreen() {
         <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
         {isMember && <ListRow icon={Ban} title={t('safety.blockedMembers')} onPress={() => router.push('/blocked')} />}
       </Card>
+      {isMember && <PhoneSettings />}
+      <AccountSettings />
       <SignedIn>{() => <SignOutButton />}</SignedIn>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import account from './account.json';
 import auth from './auth.json';
 import board from './board.json';
 import calendar from './calendar.json';
@@ -10,11 +11,14 @@ import errors from './errors.json';
 import feed from './feed.json';
 import member from './member.json';
 import moderation from './moderation.json';
+import phone from './phone.json';
 import points from './points.json';
 import team from './team.json';
 import tools from './tools.json';
+import video from './video.json';
 
 export const messages = {
+  ...account,
   ...auth,
   ...board,
   ...calendar,
@@ -27,7 +31,9 @@ export const messages = {
   ...feed,
   ...member,
   ...moderation,
+  ...phone,
   ...points,
   ...team,
   ...tools,
+  ...video,
 };
