@@ -43,12 +43,13 @@ CREATE TABLE profiles (
   status_reason text NOT NULL DEFAULT '',
   role text NOT NULL CHECK (role IN ('member', 'staff')),
   is_owner boolean NOT NULL DEFAULT false CHECK (role = 'staff' OR NOT is_owner),
-  sponsor_id uuid REFERENCES profiles CHECK (sponsor_id <> id),
+  sponsor_id uuid REFERENCES profiles CONSTRAINT sponsors_make_no_loop CHECK (sponsor_id <> id),
   sponsor_code text NOT NULL UNIQUE,
   created_at timestamptz NOT NULL,
-  approved_at timestamptz
+  approved_at timestamptz,
+  active_at timestamptz
 );
-CREATE INDEX ON profiles (sponsor_id);
+CREATE INDEX ON profiles (sponsor_id, approved_at, id);
 CREATE INDEX ON profiles (left(search_name, 40), id) WHERE status = 'approved';
 CREATE INDEX ON profiles USING gin (search_name gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX ON profiles (status, created_at, id) WHERE status <> 'approved';

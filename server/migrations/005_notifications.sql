@@ -19,9 +19,3 @@ CREATE INDEX ON notifications (target_id);
 CREATE INDEX ON notifications (source_id) WHERE source_id <> target_id;
 CREATE INDEX ON notifications (actor_id);
 CREATE UNIQUE INDEX one_unread_for_each_conversation ON notifications (profile_id, target_id) WHERE type = 'message' AND NOT read;
-
-CREATE FUNCTION visible_notifications(viewer uuid) RETURNS SETOF notifications LANGUAGE sql STABLE AS $$
-  SELECT n.* FROM notifications n, sight(viewer) s
-  WHERE n.profile_id = viewer AND NOT ARRAY[n.target_id, n.source_id] && s.shunned
-    AND (n.official OR n.actor_id IS NULL OR n.actor_id <> ALL(s.blocked))
-$$;

@@ -106,7 +106,7 @@ func New(c Config) *App {
 	a.Media = media.New(c.Pool, c.Clock, c.Files, c.Secret, c.PublicURL)
 	a.Notifications = notification.New(c.Pool, c.Clock, a.Live)
 	a.Access = access.New(c.Pool, c.Clock, a.Media)
-	a.Points = points.New(points.Deps{Pool: c.Pool, Clock: c.Clock, Settings: a.Settings, Access: a.Access})
+	a.Points = points.New(points.Deps{Pool: c.Pool, Clock: c.Clock, Access: a.Access})
 	a.Members = member.New(c.Pool, c.Clock, a.Media, a.Notifications)
 	a.Auth = auth.New(c.Pool, c.Clock, c.Secret, c.PublicURL, a.Settings, a.Members)
 	a.Courses = course.New(course.Deps{
@@ -114,7 +114,7 @@ func New(c Config) *App {
 		Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications, Access: a.Access,
 	})
 	a.Feed = feed.New(feed.Deps{
-		Pool: c.Pool, Clock: c.Clock, Chores: a.Chores, Settings: a.Settings, Media: a.Media, Points: a.Points, Notifications: a.Notifications, Access: a.Access,
+		Pool: c.Pool, Clock: c.Clock, Chores: a.Chores, Media: a.Media, Points: a.Points, Notifications: a.Notifications, Access: a.Access,
 	})
 	a.Chat = chat.New(chat.Deps{
 		Pool: c.Pool, Clock: c.Clock, Live: a.Live, Notifications: a.Notifications, Access: a.Access,
@@ -135,7 +135,8 @@ func New(c Config) *App {
 		Pool: c.Pool, Clock: c.Clock, Media: a.Media,
 	})
 	a.Team = team.New(team.Deps{
-		Pool: c.Pool, Clock: c.Clock, Settings: a.Settings, Notifications: a.Notifications, Access: a.Access, Courses: a.Courses, Tasks: a.Tasks,
+		Pool: c.Pool, Clock: c.Clock, Chores: a.Chores, PublicURL: c.PublicURL,
+		Settings: a.Settings, Notifications: a.Notifications, Access: a.Access, Tasks: a.Tasks,
 	})
 	a.Moderation = moderation.New(moderation.Deps{
 		Pool: c.Pool, Clock: c.Clock, Media: a.Media, Notifications: a.Notifications, Access: a.Access, Members: a.Members, Auth: a.Auth,
@@ -160,6 +161,7 @@ func New(c Config) *App {
 	}
 	home.New(home.Deps{
 		Courses: a.Courses, Members: a.Members, Points: a.Points, Notifications: a.Notifications, Chat: a.Chat, Moderation: a.Moderation,
+		Tasks: a.Tasks, Contacts: a.Contacts, Calendar: a.Calendar, Team: a.Team,
 	}).Register(router)
 	mux.Get("/ws", a.Live.Handler(live.Gate{Authenticate: a.Auth.Authenticate, MayJoin: a.Chat.MayJoin}))
 	a.addAccounts(router)

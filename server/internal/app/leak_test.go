@@ -30,7 +30,7 @@ type trail struct {
 func newTrail(t *testing.T) trail {
 	env := apptest.New(t).GoLive()
 	viewer := env.Member()
-	author := env.Member(JSON{"displayName": "Zebulon Quince", "sponsorCode": field(viewer.Get("/me"), "sponsorCode")})
+	author := env.Recruit(viewer, JSON{"displayName": "Zebulon Quince"})
 	avatar, picture := author.Upload(media.Avatar), author.Upload(media.Post)
 	author.Patch("/me", JSON{"bio": "quince-bio", "avatarKey": avatar}).OK()
 	w := trail{

@@ -96,3 +96,10 @@ func (e *Env) Suspend(person *Client) {
 	e.t.Helper()
 	e.Exec("UPDATE profiles SET status = 'suspended', status_reason = 'Spam' WHERE id = $1", person.ID)
 }
+
+// Recruit is a new approved member who signed up with the sponsor's code.
+func (e *Env) Recruit(sponsor *Client, changes ...JSON) *Client {
+	e.t.Helper()
+	code := Scalar[string](e, "SELECT sponsor_code FROM profiles WHERE id = $1", sponsor.ID)
+	return e.Member(append(changes, JSON{"sponsorCode": code})...)
+}

@@ -63,8 +63,8 @@ type Content interface {
 	IsVisibleTo(ctx context.Context, tx pgx.Tx, id, viewerID uuid.UUID) (bool, error)
 	// SetVisibility changes a locked item, and with it points, counts and notifications.
 	SetVisibility(ctx context.Context, tx pgx.Tx, item Item, to Visibility) error
-	// HideAllBy hides everything of this kind that one member wrote.
-	HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error
+	// HideAllBy hides everything of this kind that one member wrote, and gives what was not hidden before.
+	HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) ([]uuid.UUID, error)
 }
 
 // Person is someone shown beside what they wrote or did. Without a name, their profile is not visible to the reader.

@@ -8,6 +8,7 @@ import (
 
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/chat/store"
+	"ttc/internal/platform/db"
 )
 
 // Messages offers messages to moderation.
@@ -34,7 +35,7 @@ func (m messages) SetVisibility(ctx context.Context, tx pgx.Tx, item access.Item
 	return m.settleIfRead(ctx, tx, item.ParentID, *unreadBy)
 }
 
-func (m messages) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error {
+func (m messages) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) ([]uuid.UUID, error) {
 	rows, err := store.New(tx).HideAllBy(ctx, authorID)
 	settled := map[uuid.UUID]bool{}
 	for _, row := range rows {
@@ -42,5 +43,5 @@ func (m messages) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) 
 			settled[row.ConversationID], err = true, m.settleIfRead(ctx, tx, row.ConversationID, *row.UnreadBy)
 		}
 	}
-	return err
+	return db.Convert(rows, func(row store.HideAllByRow) uuid.UUID { return row.ID }), err
 }

@@ -57,7 +57,7 @@ func (s *Service) listCourses(ctx context.Context, caller api.Caller, in *page.R
 		return CourseSummary{
 			ID: row.ID, Title: row.Title, CoverURL: s.deps.Media.ThumbnailURL(row.CoverKey),
 			Rating: averageRating(row.ReviewStars, row.ReviewCount), ReviewCount: row.ReviewCount,
-			LessonCount: lessons, CompletedCount: completed, Progress: percent(completed, lessons),
+			LessonCount: lessons, CompletedCount: completed, Progress: Percent(completed, lessons),
 			Started: row.Started, HasCertificate: row.HasCertificate,
 		}, page.Key{Number: int64(row.Position), ID: row.ID}
 	}), err
@@ -87,7 +87,7 @@ func summarize(row store.GetCourseRow, lessons outline, link func(key string) st
 	return CourseSummary{
 		ID: row.ID, Title: row.Title, CoverURL: link(row.CoverKey),
 		Rating: averageRating(row.ReviewStars, row.ReviewCount), ReviewCount: row.ReviewCount,
-		LessonCount: len(lessons), CompletedCount: completed, Progress: percent(completed, len(lessons)),
+		LessonCount: len(lessons), CompletedCount: completed, Progress: Percent(completed, len(lessons)),
 		Started: row.Started, HasCertificate: row.HasCertificate,
 	}
 }

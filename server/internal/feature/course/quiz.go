@@ -122,7 +122,7 @@ func scoreAnswers(questions []store.QuizQuestion, answers []int32) (int, error) 
 			correct++
 		}
 	}
-	return percent(correct, len(questions)), nil
+	return Percent(correct, len(questions)), nil
 }
 
 // refuseTakenID answers a conflict when an app-made id already names something else.

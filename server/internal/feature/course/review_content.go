@@ -32,7 +32,6 @@ func (reviews) SetVisibility(ctx context.Context, tx pgx.Tx, item access.Item, t
 	return store.New(tx).SetReviewVisibility(ctx, store.SetReviewVisibilityParams{ID: item.ID, Visibility: string(to)})
 }
 
-func (reviews) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error {
-	_, err := store.New(tx).HideReviewsBy(ctx, authorID)
-	return err
+func (reviews) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) ([]uuid.UUID, error) {
+	return store.New(tx).HideReviewsBy(ctx, authorID)
 }

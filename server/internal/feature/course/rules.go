@@ -16,8 +16,8 @@ const (
 	maxLessons = 500
 )
 
-// percent rounds down, so that 100 means finished and a score shown as 70 has passed.
-func percent(part, whole int) int {
+// Percent rounds down, so that 100 means finished and a score shown as 70 has passed.
+func Percent(part, whole int) int {
 	if whole == 0 {
 		return 0
 	}

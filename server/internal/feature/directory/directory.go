@@ -2,12 +2,9 @@
 package directory
 
 import (
-	"cmp"
 	"context"
-	"slices"
 	"strings"
 	"time"
-	"unicode"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -15,10 +12,10 @@ import (
 	"ttc/internal/feature/directory/store"
 	"ttc/internal/feature/points"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/page"
+	"ttc/internal/platform/text"
 )
-
-const trigramLength = 3
 
 // Deps is what the feature needs from the rest of the server.
 type Deps struct {
@@ -62,28 +59,15 @@ type searchRequest struct {
 	Query string `query:"q" maxLength:"100" doc:"Parts of the name, in any order. Case and accents don't matter."`
 }
 
-func countLetters(word string) (letters int) {
-	for _, r := range word {
-		if unicode.IsLetter(r) || unicode.IsDigit(r) {
-			letters++
-		}
-	}
-	return letters
-}
-
 func (s *Service) find(ctx context.Context, browse store.BrowseParams) ([]store.BrowseRow, error) {
-	longest := slices.MaxFunc(append([]string{""}, browse.Words...), func(a, b string) int { return cmp.Compare(countLetters(a), countLetters(b)) })
-	if countLetters(longest) < trigramLength {
+	longest, isIndexed := text.BestForIndex(browse.Words)
+	if !isIndexed {
 		return s.queries.Browse(ctx, browse)
 	}
 	found, err := s.queries.Search(ctx, store.SearchParams{
 		ViewerID: browse.ViewerID, LongestWord: longest, Words: browse.Words, AfterName: browse.AfterName, AfterID: browse.AfterID, RowLimit: browse.RowLimit,
 	})
-	rows := make([]store.BrowseRow, len(found))
-	for i, row := range found {
-		rows[i] = store.BrowseRow(row)
-	}
-	return rows, err
+	return db.Convert(found, func(row store.SearchRow) store.BrowseRow { return store.BrowseRow(row) }), err
 }
 
 func (s *Service) list(ctx context.Context, caller api.Caller, in *searchRequest) (page.Page[ListedMember], error) {

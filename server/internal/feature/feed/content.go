@@ -43,12 +43,12 @@ func (p posts) SetVisibility(ctx context.Context, tx pgx.Tx, item access.Item, t
 	return p.tell(ctx, tx, item)
 }
 
-func (p posts) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error {
+func (p posts) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) ([]uuid.UUID, error) {
 	ids, err := store.New(tx).LockPostsBy(ctx, authorID)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	return p.set(ctx, tx, access.Hidden, ids...)
+	return ids, p.set(ctx, tx, access.Hidden, ids...)
 }
 
 func (p posts) set(ctx context.Context, tx pgx.Tx, to access.Visibility, ids ...uuid.UUID) error {
@@ -84,12 +84,12 @@ func (c comments) SetVisibility(ctx context.Context, tx pgx.Tx, item access.Item
 	return c.tell(ctx, tx, item)
 }
 
-func (c comments) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error {
+func (c comments) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) ([]uuid.UUID, error) {
 	ids, err := store.New(tx).LockCommentsBy(ctx, authorID)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	return c.set(ctx, tx, access.Hidden, ids...)
+	return ids, c.set(ctx, tx, access.Hidden, ids...)
 }
 
 func (c comments) set(ctx context.Context, tx pgx.Tx, to access.Visibility, ids ...uuid.UUID) error {

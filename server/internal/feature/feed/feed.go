@@ -11,7 +11,6 @@ import (
 	"ttc/internal/feature/media"
 	"ttc/internal/feature/notification"
 	"ttc/internal/feature/points"
-	"ttc/internal/feature/settings"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
@@ -23,7 +22,6 @@ type Deps struct {
 	Pool          *pgxpool.Pool
 	Clock         clock.Clock
 	Chores        *chore.List
-	Settings      *settings.Service
 	Media         *media.Service
 	Points        *points.Service
 	Notifications *notification.Service

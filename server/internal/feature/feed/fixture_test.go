@@ -86,7 +86,9 @@ func (tm *team) set(content access.Content, id uuid.UUID, to access.Visibility) 
 
 func (tm *team) hideAllBy(author person) {
 	tm.inTx(func(ctx context.Context, tx pgx.Tx) error {
-		return errors.Join(tm.Feed.Posts().HideAllBy(ctx, tx, author.ID), tm.Feed.Comments().HideAllBy(ctx, tx, author.ID))
+		_, ofPosts := tm.Feed.Posts().HideAllBy(ctx, tx, author.ID)
+		_, ofComments := tm.Feed.Comments().HideAllBy(ctx, tx, author.ID)
+		return errors.Join(ofPosts, ofComments)
 	})
 }
 

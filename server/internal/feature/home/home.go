@@ -4,17 +4,25 @@ package home
 import (
 	"context"
 
+	"ttc/internal/feature/calendar"
 	"ttc/internal/feature/chat"
+	"ttc/internal/feature/contact"
 	"ttc/internal/feature/course"
 	"ttc/internal/feature/member"
 	"ttc/internal/feature/moderation"
 	"ttc/internal/feature/notification"
 	"ttc/internal/feature/points"
+	"ttc/internal/feature/task"
+	"ttc/internal/feature/team"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/page"
 )
 
-const latestCertificates = 3
+const (
+	latestCertificates = 3
+	// rowsToday is how many tasks, contacts and people the Today list shows of each.
+	rowsToday = 3
+)
 
 // Deps is what the feature needs from the rest of the server.
 type Deps struct {
@@ -24,6 +32,10 @@ type Deps struct {
 	Members       *member.Service
 	Chat          *chat.Service
 	Moderation    *moderation.Service
+	Tasks         *task.Service
+	Contacts      *contact.Service
+	Calendar      *calendar.Service
+	Team          *team.Service
 }
 
 // Service is the home feature.
@@ -31,9 +43,14 @@ type Service struct{ deps Deps }
 
 // Home is a member's first screen.
 type Home struct {
-	Standing      points.Standing       `json:"standing"`
-	CurrentCourse *course.CurrentCourse `json:"currentCourse,omitzero" doc:"The unfinished course last worked on, or else a first one to start. Absent when none is left."`
-	Certificates  []course.Certificate  `json:"certificates" doc:"The latest few."`
+	Standing        points.Standing           `json:"standing"`
+	CurrentCourse   *course.CurrentCourse     `json:"currentCourse,omitzero" doc:"The unfinished course last worked on, or else a first one to start. Absent when none is left."`
+	Certificates    []course.Certificate      `json:"certificates" doc:"The latest few."`
+	NextEvent       *calendar.CalendarEvent   `json:"nextEvent,omitzero"`
+	Tasks           task.DueTasks             `json:"tasks"`
+	Contacts        contact.DueContacts       `json:"contacts"`
+	Attention       page.Page[team.Attention] `json:"attention" doc:"The most urgent few."`
+	Recommendations []team.Recommendation     `json:"recommendations"`
 }
 
 // Badges counts what waits for the caller.
@@ -50,11 +67,30 @@ func New(deps Deps) *Service { return &Service{deps} }
 
 // Register adds the feature's operations.
 func (s *Service) Register(r *api.Router) {
-	api.Handle(r, api.Op{ID: "getHome", Route: "GET /home", Access: api.Member, Summary: "Read my level, course in progress and latest certificates"}, s.getHome)
+	api.Handle(r, api.Op{ID: "getHome", Route: "GET /home", Access: api.Member, Summary: "Read what my first screen shows"}, s.getHome)
 	api.Handle(r, api.Op{ID: "getBadges", Route: "GET /badges", Access: api.Member, Summary: "Count what waits for me"}, s.getBadges)
 }
 
-func (s *Service) getHome(ctx context.Context, caller api.Caller, _ *api.None) (home Home, err error) {
+func (s *Service) getHome(ctx context.Context, caller api.Caller, in *team.OnDay) (home Home, err error) {
+	today, err := s.deps.Team.DayOf(ctx, *in)
+	if err != nil {
+		return home, err
+	}
+	if home.Tasks, err = s.deps.Tasks.Due(ctx, caller.ProfileID, today, rowsToday); err != nil {
+		return home, err
+	}
+	if home.Contacts, err = s.deps.Contacts.Due(ctx, caller.ProfileID, today, rowsToday); err != nil {
+		return home, err
+	}
+	if home.Attention, err = s.deps.Team.NeedingAttention(ctx, caller.ProfileID, today, page.Request{Limit: rowsToday}); err != nil {
+		return home, err
+	}
+	if home.Recommendations, err = s.deps.Team.RecommendedTo(ctx, caller.ProfileID); err != nil {
+		return home, err
+	}
+	if home.NextEvent, err = s.deps.Calendar.Next(ctx, caller.ProfileID); err != nil {
+		return home, err
+	}
 	if home.Standing, err = s.deps.Points.StandingOf(ctx, caller); err != nil {
 		return home, err
 	}

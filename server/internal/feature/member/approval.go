@@ -84,7 +84,15 @@ func (s *Service) approve(ctx context.Context, tx pgx.Tx, staffID uuid.UUID, ids
 	if err != nil {
 		return err
 	}
-	return s.announce(ctx, tx, staffID, notification.Approved, approved...)
+	for _, row := range approved {
+		if row.SponsorID == nil {
+			continue
+		}
+		if err := s.notifications.Send(ctx, tx, notification.Event{Type: notification.Recruit, TargetID: row.ID, ActorID: row.ID}, *row.SponsorID); err != nil {
+			return err
+		}
+	}
+	return s.announce(ctx, tx, staffID, notification.Approved, db.Convert(approved, func(row store.ApproveRow) uuid.UUID { return row.ID })...)
 }
 
 // Reject turns an applicant down, or changes the reason. Someone who was approved meanwhile is a conflict.

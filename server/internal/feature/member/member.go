@@ -3,6 +3,7 @@ package member
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -16,7 +17,10 @@ import (
 	"ttc/internal/platform/text"
 )
 
-const sponsorCodeLength = 8
+const (
+	sponsorCodeLength = 8
+	activityGrain     = 10 * time.Minute
+)
 
 // Service manages profiles.
 type Service struct {
@@ -36,6 +40,11 @@ func New(pool *pgxpool.Pool, clock clock.Clock, media *media.Service, notificati
 func (s *Service) Register(r *api.Router) {
 	api.Handle(r, api.Op{ID: "getMe", Route: "GET /me", Access: api.SignedIn, Summary: "Get my profile and status"},
 		func(ctx context.Context, caller api.Caller, _ *api.None) (Me, error) {
+			// The app asks this whenever it comes to the front, so it marks the last active day.
+			now := s.clock.Now()
+			if err := s.queries.NoteActivity(ctx, store.NoteActivityParams{ID: caller.ProfileID, Now: now, NotedBefore: now.Add(-activityGrain)}); err != nil {
+				return Me{}, err
+			}
 			return s.Me(ctx, caller.ProfileID)
 		})
 	api.Handle(r, api.Op{ID: "updateMe", Route: "PATCH /me", Access: api.Applicant, Summary: "Change my profile"},
@@ -54,6 +63,8 @@ func (s *Service) Register(r *api.Router) {
 		func(ctx context.Context, caller api.Caller, in *api.BodyByID[RejectionInput]) error {
 			return s.Reject(ctx, caller.ProfileID, in.ID, in.Body.Reason)
 		})
+	api.HandleEmpty(r, api.Op{ID: "changeSponsor", Route: "PUT /staff/members/{id}/sponsor", Access: api.Staff, Summary: "Move a member, with their branch, under another sponsor"},
+		s.changeSponsor)
 }
 
 // Newcomer is what a new profile is made from.

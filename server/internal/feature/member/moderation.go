@@ -52,7 +52,6 @@ func (profiles) SetVisibility(ctx context.Context, tx pgx.Tx, item access.Item, 
 	return err
 }
 
-func (profiles) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) error {
-	_, err := store.New(tx).SetVisibility(ctx, store.SetVisibilityParams{ID: authorID, Visibility: string(access.Hidden)})
-	return err
+func (profiles) HideAllBy(ctx context.Context, tx pgx.Tx, authorID uuid.UUID) ([]uuid.UUID, error) {
+	return store.New(tx).SetVisibility(ctx, store.SetVisibilityParams{ID: authorID, Visibility: string(access.Hidden)})
 }

@@ -47,7 +47,7 @@ ORDER BY p.created_at, p.id LIMIT @row_limit;
 UPDATE profiles SET status = 'approved', status_reason = '', approved_at = @now::timestamptz WHERE id IN (
   SELECT p.id FROM profiles p WHERE p.id = ANY(@ids::uuid[]) AND p.status IN ('pending', 'rejected')
   ORDER BY p.id FOR NO KEY UPDATE -- one order, so that two overlapping batches cannot deadlock
-) RETURNING id;
+) RETURNING id, sponsor_id;
 
 -- name: LockStatus :one
 SELECT status FROM profiles WHERE id = @id FOR NO KEY UPDATE;
@@ -71,5 +71,13 @@ SELECT display_name, bio, avatar_key, visibility FROM profiles WHERE id = @id AN
 -- name: IsProfileVisible :one
 SELECT EXISTS (SELECT FROM visible_profiles(@viewer_id) p WHERE p.id = @id::uuid);
 
--- name: SetVisibility :execrows
-UPDATE profiles SET visibility = @visibility WHERE id = @id AND visibility <> @visibility;
+-- name: SetVisibility :many
+UPDATE profiles SET visibility = @visibility WHERE id = @id AND visibility <> @visibility RETURNING id;
+
+-- name: ChangeSponsor :one
+UPDATE profiles p SET sponsor_id = sqlc.narg(sponsor_id)
+WHERE p.id = @id AND (sqlc.narg(sponsor_id)::uuid IS NULL OR EXISTS (SELECT FROM profiles s WHERE s.id = sqlc.narg(sponsor_id) AND s.status = 'approved'))
+RETURNING p.id;
+
+-- name: NoteActivity :exec
+UPDATE profiles SET active_at = @now::timestamptz WHERE id = @id AND (active_at IS NULL OR active_at < @noted_before::timestamptz);

@@ -18,8 +18,7 @@ import (
 func (s *Service) hideEverything(ctx context.Context, tx pgx.Tx, memberID uuid.UUID) error {
 	q := store.New(tx)
 	for _, kind := range slices.Sorted(maps.Keys(s.deps.Content)) {
-		var hidden []uuid.UUID
-		err := s.deps.Content[kind].HideAllBy(ctx, tx, memberID)
+		hidden, err := s.deps.Content[kind].HideAllBy(ctx, tx, memberID)
 		if err != nil {
 			return err
 		}

@@ -10,7 +10,6 @@ import (
 
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/points/store"
-	"ttc/internal/feature/settings"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
 )
@@ -24,10 +23,9 @@ type Standing struct {
 
 // Deps is what the feature needs from the rest of the server.
 type Deps struct {
-	Pool     *pgxpool.Pool
-	Clock    clock.Clock
-	Settings *settings.Service
-	Access   *access.Service
+	Pool   *pgxpool.Pool
+	Clock  clock.Clock
+	Access *access.Service
 }
 
 // Service awards points and manages levels.

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"net/http"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -13,6 +12,7 @@ import (
 	"ttc/internal/feature/settings/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/fault"
+	"ttc/internal/platform/text"
 )
 
 // ErrAlreadySetUp answers a second attempt to create the team.
@@ -54,9 +54,8 @@ func (s *Service) Team(ctx context.Context) (Team, error) {
 
 // Create makes the team, once.
 func (s *Service) Create(ctx context.Context, tx pgx.Tx, name, timeZone string) error {
-	// Go reads "" and "Local" as zones, which no app would.
-	if _, err := time.LoadLocation(timeZone); err != nil || timeZone == "" || timeZone == "Local" {
-		return fault.BadValue.On("timeZone")
+	if _, err := text.Zone(timeZone, "timeZone"); err != nil {
+		return err
 	}
 	created, err := store.New(tx).CreateTeam(ctx, store.CreateTeamParams{Name: name, TimeZone: timeZone})
 	if err == nil && created == 0 {

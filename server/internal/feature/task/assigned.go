@@ -9,7 +9,6 @@ import (
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/notification"
 	"ttc/internal/feature/task/store"
-	"ttc/internal/platform/api"
 	"ttc/internal/platform/page"
 )
 
@@ -22,25 +21,18 @@ type AssignedTask struct {
 }
 
 // Assign gives each owner a task of their own to tick, and tells them. The caller has checked the downline.
-// It leaves out whoever is not approved or is kept from the assigner by a block, and gives those who hold the task.
 // A repeat with the same batchID adds nothing.
-func (s *Service) Assign(
-	ctx context.Context, tx pgx.Tx, assignerID, batchID uuid.UUID, title string, dueAt api.Date, ownerIDs []uuid.UUID,
-) ([]uuid.UUID, error) {
-	q := store.New(tx)
-	added, err := q.Assign(ctx, store.AssignParams{
-		AssignerID: assignerID, BatchID: batchID, Title: title, DueAt: dueAt.Column(), OwnerIds: ownerIDs, Now: s.deps.Clock.Now(),
+func (s *Service) Assign(ctx context.Context, tx pgx.Tx, assignerID, batchID uuid.UUID, fields TaskFields, ownerIDs []uuid.UUID) error {
+	added, err := store.New(tx).Assign(ctx, store.AssignParams{
+		AssignerID: assignerID, BatchID: batchID, Title: fields.Title, DueAt: fields.DueAt.Column(), OwnerIds: ownerIDs, Now: s.deps.Clock.Now(),
 	})
-	if err != nil {
-		return nil, err
-	}
 	for _, row := range added {
-		event := notification.Event{Type: notification.Task, TargetID: row.ID, ActorID: assignerID, Subject: title}
-		if err := s.deps.Notifications.Send(ctx, tx, event, row.OwnerID); err != nil {
-			return nil, err
+		if err == nil {
+			event := notification.Event{Type: notification.Task, TargetID: row.ID, ActorID: assignerID, Subject: fields.Title}
+			err = s.deps.Notifications.Send(ctx, tx, event, row.OwnerID)
 		}
 	}
-	return q.ListAssignees(ctx, store.ListAssigneesParams{AssignerID: assignerID, BatchID: batchID, OwnerIds: ownerIDs})
+	return err
 }
 
 // Cancel deletes a task that assignerID assigned, with its notification, or answers pgx.ErrNoRows.
@@ -52,7 +44,7 @@ func (s *Service) Cancel(ctx context.Context, tx pgx.Tx, assignerID, taskID uuid
 	return ownerID, s.deps.Notifications.Withdraw(ctx, tx, []notification.Type{notification.Task}, taskID)
 }
 
-// AssignedBy lists what a leader assigned, latest first: to one owner, or to anyone for uuid.Nil.
+// AssignedBy lists what a leader assigned to people whom they still coach, latest first: to one owner, or to anyone for uuid.Nil.
 func (s *Service) AssignedBy(ctx context.Context, assignerID, ownerID uuid.UUID, in page.Request) (page.Page[AssignedTask], error) {
 	before, err := in.Before()
 	if err != nil {

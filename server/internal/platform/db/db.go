@@ -128,3 +128,12 @@ func IsUnavailable(err error) bool {
 	_, isNetwork := errors.AsType[*net.OpError](err)
 	return isNetwork || errors.Is(err, io.ErrUnexpectedEOF)
 }
+
+// Convert turns rows into a list that is never nil, which JSON would write as null.
+func Convert[Row, Item any](rows []Row, convert func(Row) Item) []Item {
+	items := make([]Item, len(rows))
+	for i, row := range rows {
+		items[i] = convert(row)
+	}
+	return items
+}

@@ -19,4 +19,5 @@ DELETE FROM comments WHERE id = @id;
 UPDATE comments SET visibility = @visibility::text WHERE id = ANY(@ids::uuid[]);
 
 -- name: LockCommentsBy :many
-SELECT c.id FROM comments c JOIN posts p ON p.id = c.post_id WHERE c.author_id = @author_id ORDER BY p.id FOR NO KEY UPDATE OF p;
+SELECT c.id FROM comments c JOIN posts p ON p.id = c.post_id WHERE c.author_id = @author_id AND c.visibility <> 'hidden'
+ORDER BY p.id FOR NO KEY UPDATE OF p;

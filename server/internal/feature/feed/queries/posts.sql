@@ -20,7 +20,7 @@ SELECT id FROM comments WHERE post_id = @post_id;
 UPDATE posts SET visibility = @visibility::text WHERE id = ANY(@ids::uuid[]);
 
 -- name: LockPostsBy :many
-SELECT id FROM posts WHERE author_id = @author_id ORDER BY id FOR NO KEY UPDATE;
+SELECT id FROM posts WHERE author_id = @author_id AND visibility <> 'hidden' ORDER BY id FOR NO KEY UPDATE;
 
 -- name: Like :one
 WITH post AS (
