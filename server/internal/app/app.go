@@ -151,6 +151,7 @@ func New(c Config) *App {
 	a.Chores.Add("ended sockets", socketCheckInterval, func(ctx context.Context) error { return a.Live.CloseEnded(ctx, a.Auth.FindEnded) })
 
 	mux := api.NewMux(c.Log, strings.HasPrefix(c.PublicURL, "https:"))
+	mux.Use(api.RequireVersion(c.Phone.MinAppVersion))
 	router := api.NewRouter(mux, a.Auth.Authenticate)
 	for _, feature := range []interface{ Register(*api.Router) }{
 		a.Settings, a.Media, a.Notifications, a.Access, a.Points, a.Members, a.Auth, a.Courses,

@@ -13,6 +13,7 @@ import member from './member.json';
 import moderation from './moderation.json';
 import phone from './phone.json';
 import points from './points.json';
+import push from './push.json';
 import team from './team.json';
 import tools from './tools.json';
 import video from './video.json';
@@ -33,6 +34,7 @@ export const messages = {
   ...moderation,
   ...phone,
   ...points,
+  ...push,
   ...team,
   ...tools,
   ...video,
