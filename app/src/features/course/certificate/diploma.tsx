@@ -6,7 +6,7 @@ import { isolate, useI18n } from '@/core/i18n';
 import { faces } from '@/platform/fonts';
 import { palettes } from '@/ui/tokens';
 
-import { Flourish, QrCode, Seal } from './ornaments';
+import { Flourish, Seal } from './ornaments';
 
 // A certificate is a picture: the same in dark mode and at any text size, drawn on this width and scaled.
 const designWidth = 360;

@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { encode } from 'uqr';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { palettes } from '@/ui/tokens';
 
-const { accent, ground, ink, 'gold-bright': gold } = palettes.light;
+const { accent, ground, 'gold-bright': gold } = palettes.light;
 
 /** The outline of a star around the origin. */
 function star(points: number, outer: number, inner: number) {
@@ -32,17 +30,3 @@ export const Flourish = ({ width }: { width: number }) => (
     <Path d={star(4, 5.5, 2.2)} fill={gold} />
   </Svg>
 );
-
-export function QrCode({ text, size }: { text: string; size: number }) {
-  const { modules, path } = useMemo(() => {
-    const code = encode(text, { border: 2 });
-    const squares = code.data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
-    return { modules: code.size, path: squares.join('') };
-  }, [text]);
-  return (
-    <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>
-      <Rect width={modules} height={modules} fill={ground} />
-      <Path d={path} fill={ink} />
-    </Svg>
-  );
-}

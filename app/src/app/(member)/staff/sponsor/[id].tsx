@@ -1,0 +1,1 @@
+export { SponsorScreen as default } from '@/features/directory/members-screen';

@@ -1,0 +1,1 @@
+export { UplineScreen as default } from '@/features/team/upline-screen';

@@ -1,0 +1,2 @@
+export { AttentionRow } from './attention-row';
+export { useCoaching } from './coaching';
