@@ -34,18 +34,25 @@ test('acceptance 7: a leader assigns a task in the downline, and nowhere else', 
   await expect(leader.api.call('assignTask', { body })).rejects.toThrow('not_found');
 });
 
-test('a leader opens the tree, sees who is stuck, and recommends a course to several', async ({ anotherPage, team }) => {
+test('a leader opens the tree, sees who is stuck, and recommends a course to several', async ({
+  anotherPage,
+  team,
+}) => {
   const leader = await team.member({ displayName: 'Tom Top' });
   const first = await recruit(team, leader, 'Ana First');
   const second = await recruit(team, first, 'Zoé Second');
-  const course = await team.course(`Listening ${randomUUID().slice(0, 4)}`, [{ title: 'Ask first', questions: quizOf(1) }]);
+  const course = await team.course(`Listening ${randomUUID().slice(0, 4)}`, [
+    { title: 'Ask first', questions: quizOf(1) },
+  ]);
   const { id, quiz } = await second.api.call('getLesson', { id: course.lessons[0].id });
   for (let tries = 0; tries < 3; tries++)
     await second.api.call('submitQuiz', { id, body: { id: randomUUID(), version: quiz.version, answers: [1] } });
 
   const page = await anotherPage({ viewport: LAPTOP });
   await open(page, leader, '/');
-  await expect(page.getByRole('group', { name: 'People who need you' })).toContainText(/Zoé Second.*Stuck on the quiz.*Ana First/);
+  await expect(page.getByRole('group', { name: 'People who need you' })).toContainText(
+    /Zoé Second.*Stuck on the quiz.*Ana First/,
+  );
   await page.getByRole('link', { name: 'Team', exact: true }).click();
   await page.getByRole('tab', { name: 'Downline' }).click();
   await expect(button(page, /Ana First.*0%/)).toBeVisible();

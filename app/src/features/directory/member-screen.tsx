@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Network from 'lucide-react-native/icons/network';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
@@ -26,13 +27,16 @@ export function MemberScreen() {
   const { t, format } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead('getMember', { id });
-  const isMe = useMe()?.id === id;
+  const me = useMe();
+  const isMe = me?.id === id;
   const isOnline = useIsOnline();
   const safetyActions = useSafetyActions();
   const starting = useStartChat();
   const items = query.data
     ? safetyActions({ kind: 'profile', id, author: query.data, onGone: () => goBack(directory) })
     : [];
+  if (query.data && me?.role === 'staff')
+    items.push({ label: t('sponsor.change'), icon: Network, onPress: () => router.push(`/staff/sponsor/${id}`) });
 
   return (
     <Screen

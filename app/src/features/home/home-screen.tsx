@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import type { Certificate } from '@/core/api';
+import type { Certificate, Home } from '@/core/api';
 import { isolate, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
 import { useMe } from '@/core/session/me';
+import { EventCard } from '@/features/calendar';
 import { CertificateRow } from '@/features/course';
+import { useToday } from '@/features/due';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
@@ -15,25 +17,35 @@ import { cx, useIsWide } from '@/ui/theme';
 
 import { ContinueCard } from './continue-card';
 import { LevelCard } from './level-card';
+import { Recommended } from './recommended';
 import { StaffQueues } from './staff-queues';
+import { Today } from './today';
 
 export function HomeScreen() {
   const { t } = useI18n();
   const me = useMe();
-  const query = useRead('getHome', {});
+  const query = useRead('getHome', { today: useToday() });
   const isWide = useIsWide();
   return (
     <Screen title={t('home.greeting', { name: isolate(me?.displayName ?? '') })} width="wide">
       {me?.role === 'staff' && <StaffQueues />}
       <Loaded query={query}>
-        {({ currentCourse, standing, certificates }) => (
-          <View className={cx('gap-4', isWide && 'flex-row items-start')}>
-            <View className={cx(isWide && 'w-3/5')}>
-              <ContinueCard course={currentCourse} hasFinishedOne={certificates.length > 0} />
+        {(home) => (
+          <View className={cx('gap-4', isWide && 'flex-row items-start gap-6')}>
+            <View className={cx('gap-4', isWide && 'w-1/2')}>
+              <ContinueCard course={home.currentCourse} hasFinishedOne={home.certificates.length > 0} />
+              <Recommended recommendations={home.recommendations} />
+              {isWide && <Achievements home={home} />}
             </View>
             <View className={cx('gap-4', isWide && 'flex-1')}>
-              <LevelCard standing={standing} />
-              <Certificates certificates={certificates} />
+              <Today home={home} />
+              {home.nextEvent && (
+                <View className="gap-3">
+                  <Text variant="title">{t('home.nextEvent')}</Text>
+                  <EventCard event={home.nextEvent} />
+                </View>
+              )}
+              {!isWide && <Achievements home={home} />}
             </View>
           </View>
         )}
@@ -41,6 +53,13 @@ export function HomeScreen() {
     </Screen>
   );
 }
+
+const Achievements = ({ home }: { home: Home }) => (
+  <>
+    <LevelCard standing={home.standing} />
+    <Certificates certificates={home.certificates} />
+  </>
+);
 
 function Certificates({ certificates }: { certificates: Certificate[] }) {
   const { t } = useI18n();

@@ -2,20 +2,15 @@ import Medal from 'lucide-react-native/icons/medal';
 import { View } from 'react-native';
 
 import type { Standing } from '@/core/api';
-import { isolate, useI18n } from '@/core/i18n';
+import { useI18n } from '@/core/i18n';
+import { WayAhead } from '@/features/points';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
-import { ProgressBar } from '@/ui/progress';
 import { Text } from '@/ui/text';
 
-export function LevelCard({ standing: { level, nextLevel, points } }: { standing: Standing }) {
+export function LevelCard({ standing }: { standing: Standing }) {
   const { t } = useI18n();
-  const percent = nextLevel
-    ? Math.floor(((points - level.minPoints) * 100) / (nextLevel.minPoints - level.minPoints))
-    : 100;
-  const ahead = nextLevel
-    ? t('home.toNextLevel', { count: nextLevel.minPoints - points, level: isolate(nextLevel.name) })
-    : t('home.topLevel');
+  const { level, points } = standing;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -34,10 +29,7 @@ export function LevelCard({ standing: { level, nextLevel, points } }: { standing
           {t('home.points', { count: points })}
         </Text>
       </View>
-      <ProgressBar percent={percent} label={ahead} tone="gold" />
-      <Text variant="small" tone="muted">
-        {ahead}
-      </Text>
+      <WayAhead standing={standing} />
     </Card>
   );
 }

@@ -14,11 +14,12 @@ export function StaffQueues() {
   const queues = [
     { href: '/staff/approvals', label: t('home.approvals'), count: badges.approvals },
     { href: '/staff/grading', label: t('home.submissions'), count: badges.submissions },
+    { href: '/staff/reports', label: t('shell.reports'), count: badges.reports },
   ] as const;
   return (
-    <View className="flex-row gap-4">
+    <View className="flex-row flex-wrap gap-3">
       {queues.map(({ href, label, count }) => (
-        <View key={href} className="flex-1">
+        <View key={href} className="grow basis-24">
           <Card onPress={() => router.push(href)} className="grow">
             <Text variant="display" tone={count > 0 ? 'accent' : 'muted'}>
               {format.number(count)}

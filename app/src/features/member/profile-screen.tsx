@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { call, choosePhotos, limits, type Me, upload } from '@/core/api';
 import { useForm } from '@/core/form';
-import { isolate, useI18n } from '@/core/i18n';
+import { useI18n } from '@/core/i18n';
 import { useWrite } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
@@ -16,6 +16,7 @@ import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 
 import { SignedIn } from './components/signed-in';
+import { SponsorCode } from './components/sponsor-code';
 
 export function ProfileScreen() {
   return (
@@ -67,16 +68,8 @@ function Profile({ me }: { me: Me }) {
       <Field label={t('member.bio')} multiline {...form.field('bio')} />
       <Submit form={form} label={t('common.save')} />
       {me.status === 'approved' && (
-        <Card className="items-center gap-1">
-          <Text variant="label" tone="muted" center>
-            {t('member.code')}
-          </Text>
-          <Text variant="title" tone="accent" center selectable>
-            {isolate(`${me.sponsorCode.slice(0, 4)}-${me.sponsorCode.slice(4)}`)}
-          </Text>
-          <Text variant="small" tone="muted" center>
-            {t('member.code.explained')}
-          </Text>
+        <Card>
+          <SponsorCode code={me.sponsorCode} />
         </Card>
       )}
     </>

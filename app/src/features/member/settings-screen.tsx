@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Eye from 'lucide-react-native/icons/eye';
 import Scale from 'lucide-react-native/icons/scale';
 
 import { useI18n } from '@/core/i18n';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
       </Card>
       <Card flush>
         <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
+        {isMember && <ListRow icon={Eye} title={t('team.uplineView')} onPress={() => router.push('/upline')} />}
         {isMember && <ListRow icon={Ban} title={t('safety.blockedMembers')} onPress={() => router.push('/blocked')} />}
       </Card>
       {isMember && <PhoneSettings />}

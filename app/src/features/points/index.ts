@@ -1,1 +1,2 @@
 export { MonthLeaders } from './month-leaders';
+export { WayAhead } from './level-ladder';

@@ -52,7 +52,7 @@ function Rung({ level, standing }: { level: Level; standing: Standing }) {
   );
 }
 
-function WayAhead({ standing: { level, nextLevel, points } }: { standing: Standing }) {
+export function WayAhead({ standing: { level, nextLevel, points } }: { standing: Standing }) {
   const { t } = useI18n();
   const percent = nextLevel
     ? Math.floor(((points - level.minPoints) * 100) / (nextLevel.minPoints - level.minPoints))

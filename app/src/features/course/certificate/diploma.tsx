@@ -4,6 +4,7 @@ import { type HostInstance, Text, View } from 'react-native';
 import type { Certificate } from '@/core/api';
 import { isolate, useI18n } from '@/core/i18n';
 import { faces } from '@/platform/fonts';
+import { QrCode } from '@/ui/qr-code';
 import { palettes } from '@/ui/tokens';
 
 import { Flourish, Seal } from './ornaments';
