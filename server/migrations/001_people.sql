@@ -62,6 +62,11 @@ CREATE TABLE sessions (
   family_hash bytea NOT NULL UNIQUE,
   current_hash bytea NOT NULL,
   previous_hash bytea,
+  -- What the device said it was. The browser is empty for the phone app.
+  system text NOT NULL DEFAULT '',
+  browser text NOT NULL DEFAULT '',
+  signed_in_at timestamptz NOT NULL DEFAULT now(),
+  last_used_at timestamptz NOT NULL DEFAULT now(),
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (account_id);

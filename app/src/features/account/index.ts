@@ -1,1 +1,1 @@
-export const AccountSettings = () => null;
+export { AccountSettings } from './account-settings';

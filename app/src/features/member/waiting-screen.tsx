@@ -10,6 +10,7 @@ import { isolate, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { useTeam } from '@/core/session/me';
+import { AccountSettings } from '@/features/account';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -66,6 +67,7 @@ function Status({ me, status }: { me: Me; status: Exclude<Me['status'], 'approve
         <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
       </Card>
       {status !== 'suspended' && <LanguageChoice />}
+      <AccountSettings />
     </>
   );
 }

@@ -1,4 +1,4 @@
-// Package auth creates accounts and signs people in.
+// Package auth creates accounts, signs people in, and lets them change or recover their credentials.
 package auth
 
 import (
@@ -41,6 +41,7 @@ type Service struct {
 	clock                           clock.Clock
 	throttle                        *throttle.Throttle
 	accessKey, refreshKey, setUpKey keys.Key
+	codeKey                         keys.Key
 	publicURL                       string
 	origins                         *http.CrossOriginProtection
 	settings                        *settings.Service
@@ -54,13 +55,14 @@ func New(pool *pgxpool.Pool, clock clock.Clock, secret keys.Key, publicURL strin
 	return &Service{
 		pool: pool, queries: store.New(pool), clock: clock, throttle: throttle.New(pool, clock),
 		accessKey: secret.For("access tokens"), refreshKey: secret.For("refresh tokens"), setUpKey: secret.For("set-up link"),
-		publicURL: publicURL, origins: origins, settings: settings, members: members,
+		codeKey: secret.For("one-use codes"), publicURL: publicURL, origins: origins, settings: settings, members: members,
 	}
 }
 
 // identity is someone whose password has been checked or chosen.
 type identity struct {
 	accountID, profileID uuid.UUID
+	passwordHash         string
 }
 
 // SignInInput holds a person's credentials.
@@ -99,7 +101,7 @@ func (s *Service) identify(ctx context.Context, address, email, password string)
 	if !matches {
 		return identity{}, errWrongCredentials
 	}
-	return identity{account.ID, account.ProfileID},
+	return identity{account.ID, account.ProfileID, account.PasswordHash},
 		errors.Join(s.throttle.Refund(ctx, failuresPerAccount, pair), s.throttle.Refund(ctx, failuresPerAddress, address))
 }
 

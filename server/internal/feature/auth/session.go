@@ -58,11 +58,16 @@ type accessClaims struct {
 func (s *Service) startSession(ctx context.Context, who identity) (Tokens, error) {
 	id, token := uuid.New(), make(refreshToken, familyBytes+secretBytes)
 	rand.Read(token)
-	if err := s.queries.CreateSession(ctx, store.CreateSessionParams{
+	system, browser := describeDevice(api.UserAgent(ctx))
+	now := s.clock.Now()
+	created, err := s.queries.CreateSession(ctx, store.CreateSessionParams{
 		ID: id, AccountID: who.accountID, FamilyHash: hashOf(token.family()), CurrentHash: hashOf(token),
-		ExpiresAt: s.clock.Now().Add(idleLifetime),
-	}); err != nil {
+		PasswordHash: who.passwordHash, System: system, Browser: browser, Now: now, ExpiresAt: now.Add(idleLifetime),
+	})
+	if err != nil {
 		return Tokens{}, err
+	} else if created == 0 {
+		return Tokens{}, errWrongCredentials
 	}
 	return s.issue(who, id, token)
 }
@@ -87,7 +92,7 @@ func (s *Service) refresh(ctx context.Context, encoded string) (Tokens, error) {
 	if err != nil {
 		return Tokens{}, err
 	}
-	return s.issue(identity{session.AccountID, session.ProfileID}, session.ID, successor)
+	return s.issue(identity{accountID: session.AccountID, profileID: session.ProfileID}, session.ID, successor)
 }
 
 func (s *Service) signOut(ctx context.Context, encoded string) error {
@@ -127,13 +132,13 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (api.Cal
 	}
 	return api.Caller{
 		ProfileID: row.ID, SessionID: claims.SessionID, Status: api.Status(row.Status),
-		Language: api.Language(row.Language), IsStaff: row.Role == "staff",
+		Language: api.Language(row.Language), IsStaff: row.Role == "staff", IsOwner: row.IsOwner,
 	}, err
 }
 
-// Sweep forgets sessions that have expired.
+// Sweep forgets sessions and codes that have expired.
 func (s *Service) Sweep(ctx context.Context) error {
-	return s.queries.DeleteExpiredSessions(ctx, s.clock.Now())
+	return errors.Join(s.queries.DeleteExpiredSessions(ctx, s.clock.Now()), s.queries.DeleteExpiredCodes(ctx, s.clock.Now()))
 }
 
 // FindEnded picks out the sessions that are no longer an approved member's.

@@ -110,7 +110,7 @@ func (s *Service) enrol(ctx context.Context, address string, in NewAccount, spon
 	if err != nil {
 		return identity{}, err
 	}
-	who := identity{accountID: uuid.New()}
+	who := identity{accountID: uuid.New(), passwordHash: hash}
 	err = db.Transact(ctx, s.pool, func(tx pgx.Tx) (err error) {
 		if err := store.New(tx).CreateAccount(ctx, store.CreateAccountParams{ID: who.accountID, Email: email, PasswordHash: hash}); err != nil {
 			return err

@@ -28,3 +28,21 @@ SELECT key FROM uploads WHERE state = 'released';
 
 -- name: Delete :exec
 DELETE FROM uploads WHERE key = @key;
+
+-- name: ListOwnedFiles :many
+SELECT key FROM uploads WHERE owner_id = @owner_id::uuid AND purpose = ANY(@purposes::text[]) AND state = 'attached' ORDER BY key;
+
+-- name: ReleaseOwned :exec
+UPDATE uploads SET state = 'released', owner_id = NULL
+WHERE owner_id = @owner_id::uuid AND (purpose = ANY(@purposes::text[]) OR state <> 'attached');
+
+-- name: VacateFolders :exec
+INSERT INTO vacated_folders (folder) SELECT unnest(@folders::text[]) ON CONFLICT DO NOTHING;
+
+-- name: ListVacatedFolders :many
+SELECT v.folder, EXISTS (SELECT FROM uploads u WHERE u.owner_id IS NULL AND starts_with(u.key, v.folder)) AS is_in_use
+FROM vacated_folders v
+WHERE NOT EXISTS (SELECT FROM uploads u WHERE u.state <> 'attached' AND u.owner_id IS NULL AND starts_with(u.key, v.folder));
+
+-- name: ForgetFolder :exec
+DELETE FROM vacated_folders WHERE folder = @folder;

@@ -81,3 +81,18 @@ RETURNING p.id;
 
 -- name: NoteActivity :exec
 UPDATE profiles SET active_at = @now::timestamptz WHERE id = @id AND (active_at IS NULL OR active_at < @noted_before::timestamptz);
+
+-- name: SetVisibility :execrows
+UPDATE profiles SET visibility = @visibility WHERE id = @id AND visibility <> @visibility;
+
+-- name: LockLeaver :one
+SELECT is_owner, sponsor_id FROM profiles WHERE id = @id FOR UPDATE;
+
+-- name: PassRecruitsOn :exec
+UPDATE profiles SET sponsor_id = sqlc.narg(heir_id) WHERE sponsor_id = @leaver_id::uuid;
+
+-- name: GiveUpOwnership :execrows
+UPDATE profiles SET is_owner = false WHERE id = @id AND is_owner;
+
+-- name: TakeOwnership :execrows
+UPDATE profiles SET is_owner = true, role = 'staff' WHERE id = @id AND status = 'approved';

@@ -68,3 +68,6 @@ DELETE FROM levels RETURNING id, preset;
 
 -- name: CreateLevel :exec
 INSERT INTO levels (id, name, preset, min_points) VALUES (@id, @name, @preset, @min_points);
+
+-- name: EraseEvents :exec
+DELETE FROM point_events WHERE profile_id = @profile_id;

@@ -17,6 +17,7 @@ const (
 	Applicant Access = "applicant" // pending, rejected or approved
 	Member    Access = "member"    // approved
 	Staff     Access = "staff"
+	Owner     Access = "owner"
 )
 
 // Status is where a person stands with the team.
@@ -43,6 +44,7 @@ type Caller struct {
 	Status    Status
 	Language  Language
 	IsStaff   bool
+	IsOwner   bool
 }
 
 // Authenticator turns an access token into its Caller, or answers fault.Unauthorized.
@@ -59,6 +61,8 @@ func (c Caller) Has(access Access) bool {
 		return c.Status == Approved
 	case Staff:
 		return c.Status == Approved && c.IsStaff
+	case Owner:
+		return c.Status == Approved && c.IsOwner
 	}
 	return false
 }

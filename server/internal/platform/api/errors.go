@@ -9,12 +9,16 @@ import (
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 )
 
-const maxFieldErrors = 50
+const (
+	maxFieldErrors      = 50
+	foreignKeyViolation = "23503"
+)
 
 // huma is configured through package variables. Its own errors would echo the request, passwords included.
 func init() {
@@ -85,6 +89,10 @@ func publicError(ctx context.Context, err error) *fault.Error {
 	}
 	if errors.Is(err, pgx.ErrNoRows) {
 		return fault.NotFound
+	}
+	// The row that a write refers to was deleted while it ran, as with a deleted account.
+	if failure, ok := errors.AsType[*pgconn.PgError](err); ok && failure.Code == foreignKeyViolation {
+		return fault.Conflict
 	}
 	noteFailure(ctx, err)
 	if ctx.Err() != nil || db.IsUnavailable(err) {

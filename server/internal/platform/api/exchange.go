@@ -37,3 +37,11 @@ func Address(ctx context.Context) string {
 	}
 	return address.String()
 }
+
+// UserAgent is what the caller's software says it is, or "" outside a request.
+func UserAgent(ctx context.Context) string {
+	if current := exchangeOf(ctx); current != nil {
+		return current.request.UserAgent()
+	}
+	return ""
+}

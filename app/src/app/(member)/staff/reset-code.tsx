@@ -1,0 +1,1 @@
+export { ResetCodeScreen as default } from '@/features/account/owner/reset-code-screen';

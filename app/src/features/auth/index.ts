@@ -1,0 +1,2 @@
+export { NewPasswordField } from './components/account-fields';
+export { SignInForm } from './components/sign-in-form';
