@@ -82,9 +82,6 @@ RETURNING p.id;
 -- name: NoteActivity :exec
 UPDATE profiles SET active_at = @now::timestamptz WHERE id = @id AND (active_at IS NULL OR active_at < @noted_before::timestamptz);
 
--- name: SetVisibility :execrows
-UPDATE profiles SET visibility = @visibility WHERE id = @id AND visibility <> @visibility;
-
 -- name: LockLeaver :one
 SELECT is_owner, sponsor_id FROM profiles WHERE id = @id FOR UPDATE;
 
