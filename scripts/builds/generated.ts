@@ -4,6 +4,7 @@ import type { Document } from '../client/openapi.ts';
 import { fromRoot, serverBinary, serverDir } from '../lib/paths.ts';
 import { Failure, run } from '../lib/run.ts';
 import { step } from '../lib/step.ts';
+import { pushWords, pushWordsFile } from './push-words.ts';
 import { buildServer } from './server.ts';
 
 /** The contract and the app's client as the server's code describes them now, where the checkout differs. */
@@ -13,6 +14,7 @@ async function staleFiles(): Promise<[file: string, text: string][]> {
   // Imported late, since it needs the npm packages that set-up installs.
   const { clientSources } = await import('../client/sources.ts');
   const files = (await clientSources(document)).set('api/openapi.json', `${JSON.stringify(document, null, 2)}\n`);
+  files.set(pushWordsFile, pushWords());
   return [...files].filter(
     ([file, text]) => !existsSync(fromRoot(file)) || readFileSync(fromRoot(file), 'utf8') !== text,
   );

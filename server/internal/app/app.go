@@ -166,7 +166,7 @@ func New(c Config) *App {
 	}).Register(router)
 	mux.Get("/ws", a.Live.Handler(live.Gate{Authenticate: a.Auth.Authenticate, MayJoin: a.Chat.MayJoin}))
 	a.addAccounts(router)
-	a.addPhones(router)
+	a.addPhones(router, mux)
 	a.addVideo(router)
 	a.addPages(mux)
 
