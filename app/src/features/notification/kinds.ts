@@ -40,3 +40,9 @@ const known: Record<Notification['type'], Kind> = {
 
 /** Partial, because a newer server may send other types. */
 export const kinds: Partial<typeof known> = known;
+
+/** The screen that a notification opens, from the list or from a push. */
+export const targetOf = ({ type, targetId }: { type?: unknown; targetId?: unknown }) =>
+  typeof targetId === 'string' && Object.hasOwn(known, String(type))
+    ? known[type as Notification['type']].target(encodeURIComponent(targetId))
+    : undefined;

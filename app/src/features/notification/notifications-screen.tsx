@@ -12,7 +12,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 
-import { kinds } from './kinds';
+import { kinds, targetOf } from './kinds';
 
 export function NotificationsScreen() {
   const { t, format } = useI18n();
@@ -27,7 +27,7 @@ export function NotificationsScreen() {
 
   function open(notification: Notification) {
     if (!notification.read) read.mutate(notification.id);
-    const target = kinds[notification.type]?.target(notification.targetId);
+    const target = targetOf(notification);
     if (target) router.push(target);
   }
 

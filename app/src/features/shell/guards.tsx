@@ -6,12 +6,14 @@ import { ReadState } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
 import { useMe, useMeQuery, useTeam } from '@/core/session/me';
 import { SafetySheets } from '@/features/moderation';
+import { PushRouting, usePushRegistration } from '@/features/push';
 
 // These only lead people to the right screen. The server decides what anyone may read or do.
 
 export function MemberLayout() {
   const { isSignedIn, query } = useMeQuery();
   const team = useTeam();
+  usePushRegistration(query.data);
   if (!isSignedIn) return <Redirect href="/welcome" />;
   if (!query.data) {
     return (
@@ -30,6 +32,7 @@ function MemberScreens() {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <SafetySheets />
+      <PushRouting />
     </>
   );
 }

@@ -86,7 +86,9 @@ type refusal struct {
 	Details json.RawMessage `json:"details"`
 }
 
-func (r *refusal) Error() string { return fmt.Sprintf("the push service answered %d %s", r.status, r.Code) }
+func (r *refusal) Error() string {
+	return fmt.Sprintf("the push service answered %d %s", r.status, r.Code)
+}
 
 // Send gives a ticket for each message. An error means that the service is away or busy, and took none of them.
 func (c Client) Send(ctx context.Context, messages []Message) ([]Result, error) {
