@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="/app/icon.svg" />
+    <link rel="apple-touch-icon" href="/app/icon-maskable.png" />
+    <link rel="manifest" href="/app/manifest.json" />
     <title>%WEB_TITLE%</title>
   </head>
   <body>

@@ -7,6 +7,7 @@ import { webDir } from '../lib/paths.ts';
 import { Failure } from '../lib/run.ts';
 import { unlessCurrent } from '../lib/step.ts';
 import { expoExport } from './expo.ts';
+import { writeServiceWorker } from './service-worker.ts';
 
 const BROTLI_QUALITY = 10;
 
@@ -34,7 +35,7 @@ export async function buildWeb(out = webDir) {
     throw new Failure(`${out} holds other files, which a build would replace. Choose an empty or new folder.`);
   }
   const inputs = {
-    files: ['app/**', 'app/.env*', 'package-lock.json', 'scripts/builds/web.ts'],
+    files: ['app/**', 'app/.env*', 'package-lock.json', 'scripts/builds/{web,service-worker}.ts'],
     except: ['app/{node_modules,android,ios,dist,coverage}', 'app/expo-env.d.ts', '**/*.test.*'],
     settings: Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
   };
@@ -44,6 +45,7 @@ export async function buildWeb(out = webDir) {
     const discard = () => rmSync(fresh, { recursive: true, force: true });
     process.once('exit', discard);
     await expoExport(fresh, '--platform', 'web');
+    await writeServiceWorker(fresh);
     await writeCompressedTwins(fresh);
     rmSync(out, { recursive: true, force: true });
     renameSync(fresh, out);

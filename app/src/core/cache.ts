@@ -1,14 +1,10 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+import { focusManager, hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { watchConnection, watchForeground } from '@/platform/presence';
-import { storage } from '@/platform/storage';
+import { watchForeground } from '@/platform/presence';
 
 import { hasCode } from './api/errors';
 import type { OperationId } from './api/transport';
-import { privateKey } from './session/private-data';
+import { keepOnDisk, keptForMs } from './disk-cache';
 
 /** Reads that hold nothing that another member wrote. */
 const impersonal: OperationId[] = [
@@ -27,9 +23,12 @@ const impersonal: OperationId[] = [
   'listDueContacts',
   'listEvents',
   'getEvent',
+  'listFolders',
+  'getFolder',
+  'listResources',
 ];
 
-/** What may be written to disk. Staff queues hold other people's data and stay in memory. */
+/** What may be written to disk. Staff queues and leaders' notes hold other people's data, and stay in memory. */
 const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
   ...impersonal,
   'getHome',
@@ -38,12 +37,20 @@ const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
   'listConversations',
   'getConversation',
   'listMessages',
+  'listPosts',
+  'listPinnedPosts',
 ]);
 
-// Under the 24.8 days that a timer can count.
-const keptForMs = 21 * 24 * 60 * 60 * 1000;
+/** How many pages of a read go to disk. */
+function pagesKept([id, input]: QueryKey) {
+  if (!keptOnDisk.has(id) || (input as { q?: string }).q) return 0;
+  return id === 'listPosts' ? 1 : 10;
+}
 
-onlineManager.setEventListener(watchConnection);
+// Yesterday's answer must still open today without a connection, so the date is no part of a read's identity.
+const hashWithoutToday = ([id, input, ...rest]: QueryKey) =>
+  hashKey([id, { ...(input as object), today: undefined }, ...rest]);
+
 focusManager.setEventListener(watchForeground);
 
 export const queryClient: QueryClient = new QueryClient({
@@ -57,7 +64,7 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   defaultOptions: {
     // A failure shows its Retry at once, and a send is never queued for later.
-    queries: { gcTime: keptForMs, retry: false, networkMode: 'always', refetchOnReconnect: true },
+    queries: { queryKeyHashFn: hashWithoutToday, gcTime: keptForMs, retry: false, networkMode: 'always', refetchOnReconnect: true },
     mutations: { networkMode: 'always' },
   },
 });
@@ -76,28 +83,9 @@ export async function openCache(profileId: string | null) {
   closeCache?.();
   queryClient.clear();
   if (!profileId) return;
-
-  let isOpen = true;
-  const persister = createAsyncStoragePersister({
-    key: privateKey(profileId, 'cache'),
-    throttleTime: 300,
-    // A write that was still waiting must not bring the cache back after sign-out.
-    storage: { ...storage, setItem: async (key, value) => isOpen && storage.setItem(key, value) },
-  });
-  const options = { queryClient, persister, buster: Constants.expoConfig?.version };
-  await persistQueryClientRestore({ ...options, maxAge: keptForMs }).catch(() => undefined); // it discards a damaged cache
+  const disk = keepOnDisk(queryClient, profileId, pagesKept);
+  closeCache = disk.stop;
+  await disk.restored;
   // However recent the copy, a launch asks again: the person's status may have changed.
   void queryClient.invalidateQueries();
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, queryKey: [id, input] }) =>
-        state.data !== undefined && keptOnDisk.has(id) && !(input as { q?: string }).q,
-      shouldDehydrateMutation: () => false,
-    },
-  });
-  closeCache = () => {
-    isOpen = false;
-    unsubscribe();
-  };
 }

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { storage } from '@/platform/storage';
+import { forgetDroppedPhotos } from '@/platform/files';
 
-import { privateKey } from './session/private-data';
+import { privateKey, privateStorage } from './session/private-data';
 import { accountAtom } from './session/session';
 
 /**
@@ -18,26 +18,35 @@ export function useDraft<Value>(name: string | undefined) {
   useEffect(() => {
     if (!key) return;
     let isCurrent = true;
-    void storage.getItem(key).then((saved) => {
+    void privateStorage.read(key).then((text) => {
       // Whatever was typed while the disk was being read wins.
-      if (isCurrent && saved)
-        setDraft((typed) => (typed?.key === key ? typed : { key, value: JSON.parse(saved) as Value }));
+      if (isCurrent && text)
+        setDraft((typed) => (typed?.key === key ? typed : { key, value: JSON.parse(text) as Value }));
     });
     return () => void (isCurrent = false);
   }, [key]);
 
+  const saved = useRef({ key, text: '' });
+  const save = useCallback(
+    (text: string) => {
+      if (!key) return;
+      void (text ? privateStorage.write(key, text) : privateStorage.remove(key));
+      if (saved.current.key === key) forgetDroppedPhotos(saved.current.text, text);
+      saved.current = { key, text };
+    },
+    [key],
+  );
+
   useEffect(() => {
-    if (key && draft?.key === key && draft.value !== undefined) void storage.setItem(key, JSON.stringify(draft.value));
-  }, [key, draft]);
+    if (draft?.key === key && draft?.value !== undefined) save(JSON.stringify(draft.value));
+  }, [key, draft, save]);
 
   const update = useCallback(
     (change: (current: Value | undefined) => Value) =>
       setDraft((current) => ({ key, value: change(current?.key === key ? current?.value : undefined) })),
     [key],
   );
-  const forgetSaved = useCallback(() => {
-    if (key) void storage.removeItem(key);
-  }, [key]);
+  const forgetSaved = useCallback(() => save(''), [save]);
   const discard = useCallback(() => {
     setDraft({ key, value: undefined });
     forgetSaved();

@@ -6,6 +6,12 @@ import { fitPhoto, type LocalFile, photoQuality, type Transfer } from './local-f
 
 // Not the cache folder, which the system may empty while a draft still needs its pictures.
 const draftFolder = () => new Directory(Paths.document, 'draft-photos');
+// The picker keeps copies of the originals in a cache folder of its own.
+const pickerFolder = () => new Directory(Paths.cache, 'ImagePicker');
+
+function erase(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
 
 /** Lets the person choose photos, and gives them back as small upright JPEGs. Rejects if one cannot be read. */
 export async function pickPhotos(limit: number): Promise<LocalFile[]> {
@@ -24,6 +30,7 @@ async function shrink(uri: string): Promise<LocalFile> {
   const file = new File((await resized.saveAsync({ format, compress: photoQuality })).uri);
   draftFolder().create({ idempotent: true });
   await file.move(draftFolder());
+  if (uri.includes('/ImagePicker/')) erase(new File(uri));
   return { uri: file.uri, size: file.size, contentType: `image/${format}` };
 }
 
@@ -47,7 +54,15 @@ export const putFile = (url: string, file: LocalFile, transfer: Transfer): Promi
     onProgress: ({ bytesSent }) => transfer.onProgress?.(bytesSent / file.size),
   });
 
-export function forgetPickedFiles() {
-  // The picker keeps copies of the originals in a cache folder of its own.
-  for (const folder of [draftFolder(), new Directory(Paths.cache, 'ImagePicker')]) if (folder.exists) folder.delete();
+/** Erases the photos that a draft's JSON held and no longer holds. */
+export function forgetDroppedPhotos(before: string, after: string) {
+  for (const [, name = ''] of before.matchAll(/"uri":"[^"]*\/draft-photos\/([\w.-]+)"/g))
+    if (!after.includes(name)) erase(new File(draftFolder(), name));
+}
+
+/** Erases every picked file but the photos that these drafts hold. */
+export function forgetPickedFiles(drafts: string[] = []) {
+  erase(pickerFolder());
+  if (!draftFolder().exists) return;
+  for (const photo of draftFolder().list()) if (!drafts.some((draft) => draft.includes(photo.name))) erase(photo);
 }

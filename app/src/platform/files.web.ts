@@ -67,4 +67,7 @@ export const putFile: typeof native.putFile = async (url, file, transfer) => {
 
 export const currentUri: typeof native.currentUri = (file) => file.uri;
 
-export const forgetPickedFiles = () => videos.clear();
+// A photo is part of its draft, and goes with it.
+export const forgetDroppedPhotos: typeof native.forgetDroppedPhotos = () => undefined;
+
+export const forgetPickedFiles: typeof native.forgetPickedFiles = () => videos.clear();

@@ -15,6 +15,8 @@ export const shareView: typeof native.shareView = async (view, title) => {
   Object.assign(document.createElement('a'), { href: canvas.toDataURL('image/png'), download: `${title}.png` }).click();
 };
 
+export const forgetCaptures: typeof native.forgetCaptures = () => undefined;
+
 export const sharesFilesByDownload: typeof native.sharesFilesByDownload = !(
   'canShare' in navigator && navigator.canShare({ files: [new File([], 'picture.jpg', { type: 'image/jpeg' })] })
 );

@@ -1,7 +1,7 @@
 import type { ApiErrorBody, ErrorCode } from './types.gen';
 
 /** Failures that the app notices by itself. */
-export type LocalErrorCode = 'unreachable' | 'bad_reply' | 'unreadable_photo';
+export type LocalErrorCode = 'unreachable' | 'offline' | 'bad_reply' | 'unreadable_photo';
 
 export class ApiError extends Error {
   readonly code: ErrorCode | LocalErrorCode;

@@ -1,6 +1,7 @@
 import { pickPhotos, putFile } from '@/platform/files';
 import type { LocalFile, Transfer } from '@/platform/local-file';
 
+import { checkConnection } from '../connection';
 import { call } from './call';
 import { ApiError } from './errors';
 import type { UploadInput } from './types.gen';
@@ -11,6 +12,7 @@ export async function upload(purpose: UploadInput['purpose'], file: LocalFile, t
     body: { purpose, contentType: file.contentType, size: file.size },
   });
   const reply = await putFile(url, file, transfer).catch(() => {
+    checkConnection();
     throw new ApiError({ code: 'unreachable' });
   });
   if (reply.status >= 300) throw ApiError.fromReply(reply.status, reply.body);

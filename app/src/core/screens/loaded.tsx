@@ -27,12 +27,12 @@ export function ReadState({ query }: { query: Query<unknown> }) {
     if (!isOnline) return <Notice text={t('common.offlineCopy')} />;
     return query.error ? <Notice tone="danger" text={describeError(query.error)} action={retry} /> : null;
   }
-  if (query.error) {
+  if (query.error || !isOnline) {
     return (
       <View role="alert">
         <EmptyState
-          icon={hasCode(query.error, 'unreachable') ? WifiOff : CircleAlert}
-          text={describeError(query.error)}
+          icon={!isOnline || hasCode(query.error, 'unreachable') ? WifiOff : CircleAlert}
+          text={isOnline ? describeError(query.error) : t('phone.notLoaded')}
           action={retry}
         />
       </View>

@@ -1,40 +1,64 @@
+import { onlineManager } from '@tanstack/react-query';
 import { atom, getDefaultStore } from 'jotai';
 
 import { credentials } from '@/platform/credentials';
 import { storage } from '@/platform/storage';
+import { type Prompt, vault } from '@/platform/vault';
 
 import { ApiError, hasCode } from '../api/errors';
 import { send } from '../api/transport';
 import type { Tokens } from '../api/types.gen';
 import { openCache } from '../cache';
-import { forgetOthers } from './private-data';
+import { hasLockAtom, isLockedAtom } from './lock';
+import { forgetLooseFiles, forgetOthers, privateStorage } from './private-data';
 
 const accountKey = 'account';
 const unsentSignOutKey = 'unsent-sign-out';
 const store = getDefaultStore();
 
-/** The profile id of whoever is signed in on this device. */
+/** The profile id of whoever is signed in on this device. Null until the first unlock too. */
 export const accountAtom = atom<string | null>(null);
 
-/** True when the server ended the sign-in, so that Welcome can say so. */
+/** True when the sign-in ended without the person asking, so that Welcome can say so. */
 export const wasSignedOutAtom = atom(false);
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
 
-/** Opens the remembered account without waiting for the network. */
+/** Opens the remembered account from the disk alone, unless it is locked. It never waits for the network. */
 export async function restoreSession() {
+  await switchTo(null);
+  vault.close();
   const profileId = await storage.getItem(accountKey);
   await forgetOthers(profileId);
-  await switchTo(profileId);
-  if (await storage.getItem(unsentSignOutKey)) void sendSignOut();
-  credentials.onChangeElsewhere(() => void storage.getItem(accountKey).then(switchTo));
+  const hasLock = profileId !== null && (await vault.isGuarded());
+  store.set(hasLockAtom, hasLock);
+  store.set(isLockedAtom, hasLock);
+  if (profileId && !hasLock && !(await unlock())) throw new Error('The keychain is unavailable');
+  void sendSignOut();
+}
+
+credentials.onChangeElsewhere(() => void storage.getItem(accountKey).then(switchTo));
+onlineManager.subscribe((isOnline) => isOnline && void sendSignOut());
+
+/** Reads the key and opens the account with it, or signs out if the key is lost. False when the phone refuses. */
+export async function unlock(prompt?: Prompt) {
+  const outcome = await vault.open(prompt);
+  if (outcome === 'refused') return false;
+  const profileId = await storage.getItem(accountKey);
+  if (outcome === 'opened' && profileId && (await credentials.proof())) {
+    if (profileId !== store.get(accountAtom)) await forgetLooseFiles(profileId);
+    await switchTo(profileId);
+    store.set(isLockedAtom, false);
+  } else await endUnasked();
+  return true;
 }
 
 async function switchTo(profileId: string | null, token?: string) {
   if (profileId !== store.get(accountAtom)) {
     accessToken = refreshing = undefined;
     store.set(accountAtom, null);
+    privateStorage.openFor(profileId);
     await openCache(profileId);
   }
   accessToken = token ?? accessToken;
@@ -48,31 +72,70 @@ async function remember(profileId: string | null, token?: string) {
   await forgetOthers(profileId);
 }
 
+/** Starts a sign-in. A new one of the open account keeps its drafts and its lock. */
 export async function beginSession(tokens: Tokens) {
+  if (credentials.delivery.useCookie) {
+    // The new cookie has replaced the one that was to be signed out.
+    await storage.removeItem(unsentSignOutKey);
+  } else {
+    await sendSignOut();
+    if (await credentials.proof()) await retire();
+  }
+  if (tokens.profileId !== store.get(accountAtom)) {
+    await switchTo(null);
+    // A new key opens nothing that the last one sealed.
+    if (await vault.isGuarded()) await forgetOthers(null);
+    await vault.create();
+    store.set(hasLockAtom, false);
+  }
   await credentials.keep(tokens.refreshToken);
-  await storage.removeItem(unsentSignOutKey);
   store.set(wasSignedOutAtom, false);
   await remember(tokens.profileId, tokens.accessToken);
+  store.set(isLockedAtom, false);
+  void sendSignOut();
 }
 
-/** Wipes the device at once. The server hears now, or at the next launch if it cannot be reached. */
-export async function signOut() {
+async function retire() {
+  await credentials.retire();
   await storage.setItem(unsentSignOutKey, 'yes');
+}
+
+async function wipe() {
+  await retire();
   await remember(null);
+  await vault.destroy();
+  store.set(hasLockAtom, false);
+  store.set(isLockedAtom, false);
+}
+
+/** Wipes the device at once. The server hears now, or as soon as it can be reached. */
+export async function signOut() {
+  await wipe();
   await sendSignOut();
+}
+
+async function endUnasked() {
+  store.set(wasSignedOutAtom, true);
+  await wipe();
+  void sendSignOut();
 }
 
 async function sendSignOut() {
   try {
-    await send('signOut', { body: await credentials.proof() });
-    if (!store.get(accountAtom)) await credentials.forget();
+    if (!(await storage.getItem(unsentSignOutKey))) return;
+    const body = await credentials.retiredProof();
+    if (body) await send('signOut', { body });
+    await credentials.forgetRetired();
     await storage.removeItem(unsentSignOutKey);
   } catch {
-    // The marker stays for the next launch.
+    // The marker stays for the next try.
   }
 }
 
-export const currentAccessToken = async () => accessToken ?? renewAccessToken(undefined);
+export async function currentAccessToken() {
+  if (store.get(isLockedAtom)) throw new ApiError({ code: 'unreachable' });
+  return accessToken ?? renewAccessToken(undefined);
+}
 
 /** Replaces a token that the server refused. Callers that hold the same one share one refresh. */
 export async function renewAccessToken(refused: string | undefined) {
@@ -84,17 +147,17 @@ export async function renewAccessToken(refused: string | undefined) {
 async function refresh() {
   const account = store.get(accountAtom);
   const ended = new ApiError({ code: 'unauthorized' }, 401);
-  if (!account) throw ended;
-  const tokens = await send('refresh', { body: await credentials.proof() }).catch((error: unknown) => {
+  const body = await credentials.proof();
+  if (!account || !body) throw ended;
+  const tokens = await send('refresh', { body }).catch((error: unknown) => {
     // Only a refusal ends the sign-in, never a time-out or a server fault.
     if (!hasCode(error, 'unauthorized')) throw error;
   });
-  // The person may have signed out while the reply was on its way.
-  if (store.get(accountAtom) !== account) throw ended;
+  // The person may have signed out, or in anew, while the reply was on its way.
+  if (store.get(accountAtom) !== account || (await credentials.proof())?.refreshToken !== body.refreshToken)
+    throw ended;
   if (!tokens) {
-    store.set(wasSignedOutAtom, true);
-    await credentials.forget();
-    await remember(null);
+    await endUnasked();
     throw ended;
   }
   if (tokens.profileId !== account) {

@@ -1,1 +1,2 @@
-export const PhoneSettings = () => null;
+export { PhoneGate } from './phone-gate';
+export { PhoneSettings } from './phone-settings';

@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 
 import { useMe } from '@/core/session/me';
+import { PhoneGate } from '@/features/phone';
 import { ConfirmHost } from '@/ui/confirm';
 import { useIsWide } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
@@ -32,7 +33,9 @@ export function RootLayout() {
   return (
     <Providers>
       <StatusBar style="auto" />
-      <Panes />
+      <PhoneGate>
+        <Panes />
+      </PhoneGate>
       <ConfirmHost />
       <ToastHost />
     </Providers>

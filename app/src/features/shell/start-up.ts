@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { restoreLanguage } from '@/core/i18n';
 import { restoreSession } from '@/core/session/session';
 import { loadFonts } from '@/platform/fonts';
+import { stayInstalled } from '@/platform/release';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -16,7 +17,8 @@ export function useStartUp() {
         () => setOutcome('ready'),
         (cause: unknown) => setOutcome(new Error('The app could not start', { cause })),
       )
-      .finally(SplashScreen.hide);
+      .finally(SplashScreen.hide)
+      .finally(stayInstalled);
   }, []);
   if (outcome instanceof Error) throw outcome;
   return outcome === 'ready';

@@ -1,0 +1,5 @@
+import { LockSetting } from './lock-setting';
+
+export function PhoneSettings() {
+  return <LockSetting />;
+}
