@@ -28,13 +28,13 @@ test('an event at 18:00 UTC reaches the phone’s calendar once that is allowed'
   const owner = await theOwner();
   await signIn(owner);
   const { id } = await owner.create('createEvent', {
-      title: 'Réunion, équipe; Q&A',
-      kind: 'meeting',
-      videoLink,
-      date: '2099-03-10',
-      time: '18:00',
-      timeZone: 'UTC',
-      minutes: 60,
+    title: 'Réunion, équipe; Q&A',
+    kind: 'meeting',
+    videoLink,
+    date: '2099-03-10',
+    time: '18:00',
+    timeZone: 'UTC',
+    minutes: 60,
   });
   Object.assign(phone, { allows: false, access: 'none', calendars: [holidays], entries: [] });
   await launch(`/events/${id}`);

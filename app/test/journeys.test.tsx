@@ -5,7 +5,22 @@ import { reloadAppAsync } from 'expo';
 import { shareAsync } from 'expo-sharing';
 import { I18nManager } from 'react-native';
 
-import { button, filesOnDisk, go, launch, network, press, saved, screen, see, signIn, tick, type, waitFor } from './support/phone';
+import {
+  button,
+  filesOnDisk,
+  go,
+  launch,
+  layOut,
+  network,
+  press,
+  saved,
+  screen,
+  see,
+  signIn,
+  tick,
+  type,
+  waitFor,
+} from './support/phone';
 import { conversation, course, member, password, theOwner, unique } from './support/team';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
@@ -63,6 +78,8 @@ test('a member signs in, passes a quiz and shares the certificate, whose picture
   await see('Quiz passed');
 
   await go(`/certificates/${id}`);
+  await button('Share');
+  await layOut();
   await see('Awarded to');
   await press('Share');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());

@@ -5,7 +5,26 @@ import { Platform } from 'react-native';
 
 import { currentAccessToken, renewAccessToken } from '@/core/session/session';
 
-import { agree, go, keychain, launch, leaveFor, moveClock, network, press, rowsOnDisk, saved, screen, see, setAirplaneMode, signIn, system, tick, type, waitFor } from './support/phone';
+import {
+  agree,
+  go,
+  keychain,
+  launch,
+  leaveFor,
+  moveClock,
+  network,
+  press,
+  rowsOnDisk,
+  saved,
+  screen,
+  see,
+  setAirplaneMode,
+  signIn,
+  system,
+  tick,
+  type,
+  waitFor,
+} from './support/phone';
 import { member, password } from './support/team';
 
 const choice = /^Unlock with biometrics/;
@@ -131,7 +150,7 @@ test('it locks after 5 minutes away, shows and fetches nothing, and comes back t
   await press('Unlock');
   await seeDraft();
   await act(() => router.back());
-  await see(task);
+  await see(/^Hello, /);
 });
 
 test('setting the clock back does not keep it open', async () => {

@@ -6,7 +6,25 @@ import { openCache, queryClient } from '@/core/cache';
 import { maxBytes, maxRows } from '@/core/disk-cache';
 import { queryFor } from '@/core/queries';
 
-import { agree, button, filesOnDisk, go, keychain, launch, moveClock, network, press, rowsOnDisk, saved, screen, see, setAirplaneMode, signIn, type, waitFor } from './support/phone';
+import {
+  agree,
+  button,
+  filesOnDisk,
+  go,
+  keychain,
+  launch,
+  moveClock,
+  network,
+  press,
+  rowsOnDisk,
+  saved,
+  screen,
+  see,
+  setAirplaneMode,
+  signIn,
+  type,
+  waitFor,
+} from './support/phone';
 import { conversation, course, member, theOwner, unique } from './support/team';
 
 async function phoneWithThread() {
@@ -22,7 +40,16 @@ async function phoneWithThread() {
 
 test('a cold start in airplane mode, the next day, opens what was read and sends nothing', async () => {
   const { id: courseId, lessons } = await course(unique('Selling'), [{ title: 'Listening', body: 'Ask, then wait.' }]);
-  const event = await (await theOwner()).create('createEvent', { title: 'Monthly call', kind: 'meeting', videoLink: 'https://meet.example/1', date: '2098-05-12', time: '12:00', minutes: 60 });
+  const event = await (
+    await theOwner()
+  ).create('createEvent', {
+    title: 'Monthly call',
+    kind: 'meeting',
+    videoLink: 'https://meet.example/1',
+    date: '2098-05-12',
+    time: '12:00',
+    minutes: 60,
+  });
   const { ana, id } = await phoneWithThread();
   await ana.create('createTask', { title: 'Call Zoé' });
   const screens = [
@@ -114,7 +141,8 @@ describe('the cache on disk', () => {
       put(['listPosts', {}, 'pages'], paged('first', 'second'));
       put(['listPosts', { q: 'order' }, 'pages'], paged('found'));
       put(['listContacts', { q: 'zo' }, 'pages'], paged('found'));
-      for (const id of ['listNotes', 'listApplicants', 'listSubmissions', 'listCases']) put([id, {}, 'pages'], paged(id));
+      for (const id of ['listNotes', 'listApplicants', 'listSubmissions', 'listCases'])
+        put([id, {}, 'pages'], paged(id));
       put(['getHome', { today: '2027-03-10' }], 'yesterday');
     });
     expect(queryClient.getQueryCache().getAll()).toHaveLength(4);

@@ -39,6 +39,8 @@ const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
   'listMessages',
   'listPosts',
   'listPinnedPosts',
+  'getMyTeam',
+  'listRecommendations',
 ]);
 
 /** How many pages of a read go to disk. */
@@ -64,7 +66,13 @@ export const queryClient: QueryClient = new QueryClient({
   }),
   defaultOptions: {
     // A failure shows its Retry at once, and a send is never queued for later.
-    queries: { queryKeyHashFn: hashWithoutToday, gcTime: keptForMs, retry: false, networkMode: 'always', refetchOnReconnect: true },
+    queries: {
+      queryKeyHashFn: hashWithoutToday,
+      gcTime: keptForMs,
+      retry: false,
+      networkMode: 'always',
+      refetchOnReconnect: true,
+    },
     mutations: { networkMode: 'always' },
   },
 });

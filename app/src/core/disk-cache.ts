@@ -28,7 +28,9 @@ function serialise({ queryKey, state }: Query, pages: number) {
   const paged = queryKey[2] === 'pages' ? (state.data as InfiniteData<unknown> | undefined) : undefined;
   if (state.data === undefined) return undefined;
   for (let count = Math.min(pages, paged?.pages.length ?? 1); count > 0; count--) {
-    const data = paged ? { pages: paged.pages.slice(0, count), pageParams: paged.pageParams.slice(0, count) } : state.data;
+    const data = paged
+      ? { pages: paged.pages.slice(0, count), pageParams: paged.pageParams.slice(0, count) }
+      : state.data;
     const text = JSON.stringify({ version, queryKey, data, updatedAt: state.dataUpdatedAt } satisfies Row);
     if (sizeOf(text) <= maxRowBytes) return text;
   }

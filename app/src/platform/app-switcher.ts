@@ -11,6 +11,7 @@ import { Platform } from 'react-native';
  * render could finish. On Android it also stops screenshots.
  */
 export function coverInAppSwitcher(isCovered: boolean) {
-  if (Platform.OS === 'ios') return isCovered ? enableAppSwitcherProtectionAsync(1) : disableAppSwitcherProtectionAsync();
+  if (Platform.OS === 'ios')
+    return isCovered ? enableAppSwitcherProtectionAsync(1) : disableAppSwitcherProtectionAsync();
   return isCovered ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
 }

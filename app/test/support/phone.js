@@ -62,6 +62,12 @@ export const button = async (name) => (await screen.findAllByRole('button', { na
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 export const tick = async (name, role = 'checkbox') => fireEvent.press(await screen.findByRole(role, { name }));
 
+/** Nothing is measured here, so a view that waits for its width is given one. */
+export async function layOut() {
+  for (const view of screen.root.queryAll(({ props }) => props.onLayout && props.className?.includes('max-w-')))
+    await fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 358, height: 500 } } });
+}
+
 export async function press(name) {
   await waitFor(async () => expect(await button(name)).toBeEnabled());
   await fireEvent.press(await button(name));

@@ -18,7 +18,9 @@ let signedInOwner;
 
 export function theOwner() {
   const email = 'owner@team.example';
-  return (signedInOwner ??= send('signIn', { body: { email, password } }).then((tokens) => personOf(tokens, { email })));
+  return (signedInOwner ??= send('signIn', { body: { email, password } }).then((tokens) =>
+    personOf(tokens, { email }),
+  ));
 }
 
 export async function applicant(details = {}) {

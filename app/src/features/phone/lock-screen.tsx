@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { call, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
+import { refreshScreen } from '@/core/queries';
 import { Submit } from '@/core/screens/submit';
 import { accountAtom, beginSession, signOut, unlock } from '@/core/session/session';
 import { watchForeground } from '@/platform/presence';
@@ -23,7 +24,10 @@ function useUnlock() {
   const hasAsked = useRef(false);
   const ask = useCallback(() => {
     setIsAsking(true);
-    void unlock(lockPrompt()).finally(() => setIsAsking(false));
+    void unlock(lockPrompt())
+      // What the screens asked for as the lock fell was refused.
+      .then((isOpen) => isOpen && void refreshScreen())
+      .finally(() => setIsAsking(false));
   }, []);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useNavigationContainerRef, usePathname } from 'expo-router';
+import { router, useUnstableGlobalHref } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -13,23 +13,21 @@ import { UpdateScreen } from './update-screen';
 // A link or a push arrives together with the return that locks the app, and must land before the screens go.
 const landingMs = 300;
 
-/** Whether the screens are mounted. The router forgets them as they go, so their stack is kept and put back. */
+/** Whether the screens are mounted. The router forgets them as they go, so the one in front is noted and opened again. */
 function useScreensMounted(isClosed: boolean) {
-  const navigation = useNavigationContainerRef();
   const account = useAtomValue(accountAtom);
-  const pathname = usePathname();
+  const href = useUnstableGlobalHref();
   const [areGone, setAreGone] = useState(isClosed);
-  const left = useRef<{ account: string | null; stack: ReturnType<typeof navigation.getRootState> }>(undefined);
+  const left = useRef<{ account: string | null; href: string }>(undefined);
   if (areGone && !isClosed) setAreGone(false);
 
   const leave = useEffectEvent(() => {
-    left.current = { account, stack: navigation.getRootState() };
+    left.current = { account, href };
     setAreGone(true);
   });
   const comeBack = useEffectEvent(() => {
     // Anywhere but at the start, a link has led there meanwhile.
-    if (left.current?.stack && left.current.account === account && pathname === '/')
-      navigation.resetRoot(left.current.stack);
+    if (left.current?.account === account && href === '/') router.navigate(left.current.href);
     left.current = undefined;
   });
 

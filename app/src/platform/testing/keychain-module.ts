@@ -23,7 +23,8 @@ export interface Keychain {
 // Android's keystore lets a key be used for this long after its owner confirmed.
 const confirmationMs = 5000;
 
-type Used = `${'set' | 'get' | 'reset'}GenericPasswordForOptions` | 'isPasscodeAuthAvailable' | 'getSupportedBiometryType';
+type Used =
+  `${'set' | 'get' | 'reset'}GenericPasswordForOptions` | 'isPasscodeAuthAvailable' | 'getSupportedBiometryType';
 
 /**
  * Stands in for react-native-keychain's native half, so that the package's own JavaScript runs. It is written from
@@ -43,7 +44,8 @@ export function keychainModuleOf(keychain: Keychain): Pick<Spec, Used> {
   function isGuardedBy({ accessControl, storage }: SetOptions) {
     const isGuarded = isAndroid && storage ? String(storage) === 'KeystoreAESGCM' : Boolean(accessControl);
     // Left to choose its storage, Android falls back to an unguarded one without a word.
-    if (isAndroid && !storage) return isGuarded && keychain.hasScreenLock && /Biometry|Passcode/.test(accessControl ?? '');
+    if (isAndroid && !storage)
+      return isGuarded && keychain.hasScreenLock && /Biometry|Passcode/.test(accessControl ?? '');
     if (isGuarded && !keychain.hasScreenLock) throw refusal(isAndroid ? 'E_INTERNAL_ERROR' : 'E_PASSCODE_NOT_SET');
     return isGuarded;
   }

@@ -5,8 +5,7 @@ import type * as ViewShot from 'react-native-view-shot';
 
 // These draw nothing. They leave files where the packages' native sources leave them, which is what tests look at.
 
-const onePixel =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
+const onePixel = 'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
 const size = { width: 1, height: 1 };
 let count = 0;
 
@@ -19,7 +18,10 @@ async function pictureIn(folder: string) {
 }
 
 export const picker: Pick<typeof Picker, 'launchImageLibraryAsync'> = {
-  launchImageLibraryAsync: async () => ({ canceled: false, assets: [{ uri: await pictureIn('ImagePicker'), ...size }] }),
+  launchImageLibraryAsync: async () => ({
+    canceled: false,
+    assets: [{ uri: await pictureIn('ImagePicker'), ...size }],
+  }),
 };
 
 const image: Pick<Manipulator.ImageRef, 'width' | 'height' | 'saveAsync'> = {
