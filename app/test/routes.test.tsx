@@ -119,7 +119,7 @@ const expected = {
   '/staff/lessons/[id]': ['owner', { value: 'Listen first' }, 'quizLesson'],
   '/staff/levels': ['owner', { value: /^[1-9]\d+$/ }],
   '/staff/reports': ['owner', /Buy my other product/],
-  '/staff/safety': ['owner', /income/i],
+  '/staff/safety': ['owner', { value: /income/i }],
   '/staff/sponsor/[id]': ['owner', /Lina Leader/, 'zoe'],
   '/tasks': ['zoe', 'Call the supplier'],
   '/team': ['leader', /Zoé Martin/],
