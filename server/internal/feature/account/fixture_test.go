@@ -133,10 +133,10 @@ func (l *life) teachAndLearn() {
 
 	finish := func(person, grader *apptest.Client, answer, review JSON) {
 		person.Post(lesson+"/complete", nil).OK()
-		create(person, lesson+"/quiz", JSON{"version": field(person.Get(lesson+"/quiz"), "version"), "answers": []int{0}})
+		create(person, lesson+"/quiz", JSON{"version": field(person.Get(lesson), "quiz").(JSON)["version"], "answers": []int{0}})
 		create(person, lesson+"/assignment", answer)
 		handedIn := apptest.Scalar[string](l.Env, "SELECT id::text FROM assignments WHERE profile_id = $1", person.ID)
-		grader.Post("/staff/assignments/"+handedIn+"/grade", JSON{"status": "graded", "revision": 1}).OK()
+		grader.Post("/staff/submissions/"+handedIn+"/grade", JSON{"status": "graded", "revision": 1}).OK()
 		person.Put(l.course+"/review", review).OK()
 	}
 	review := uuid.New()
