@@ -202,9 +202,9 @@ test('a tab left open over an update moves to the new build and keeps its draft'
       await (await tab.context().newCDPSession(tab)).send('Network.clearBrowserCache');
       await button(tab, 'Back').click();
       await expect(tab.locator('script[src*="entry-"]')).toHaveAttribute('src', /-next\.js$/);
-      await expect(button(tab, /Settings/)).toBeVisible();
-      await tab.goto(`${server.origin}/app/profile`);
       await expect(field(tab, 'About me')).toHaveValue('Half a thought');
+      await button(tab, 'Back').click();
+      await expect(button(tab, /Settings/)).toBeVisible();
     }
   } finally {
     await server.stop();

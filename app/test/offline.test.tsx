@@ -25,7 +25,7 @@ import {
   type,
   waitFor,
 } from './support/phone';
-import { conversation, course, member, theOwner, unique } from './support/team';
+import { conversation, course, member, password, theOwner, unique } from './support/team';
 
 async function phoneWithThread() {
   const [ana, ben] = await Promise.all([member(), member()]);
@@ -119,6 +119,18 @@ test('after a sign-out, offline too, the next person finds nothing', async () =>
   await see('No conversations yet.');
   expect(keychain.entries.get('key').password).not.toBe(firstKey);
   expect(JSON.stringify([await rowsOnDisk(), queryClient.getQueriesData({})])).not.toMatch(`${ana.id}|${id}`);
+});
+
+test('deleting the account leaves nothing on the phone', async () => {
+  await phoneWithThread();
+  await go('/delete-account');
+  await press('Continue');
+  await type(/^Type .?DELETE/, 'DELETE');
+  await type('Your password', password);
+  await press('Delete for good');
+  await see('Join the team');
+  await waitFor(async () => expect((await rowsOnDisk()).map(([key]) => key)).toEqual(['language']));
+  expect(keychain.entries.size).toBe(0);
 });
 
 describe('the cache on disk', () => {

@@ -16,6 +16,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 NativeModules.RNKeychainManager = require('@/platform/testing/keychain-module').keychainModuleOf(keychain);
+for (const picker of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker'])
+  NativeModules[picker] = { open: jest.fn(), dismiss: jest.fn() };
 AppState.addEventListener = Linking.addEventListener = system.listen;
 Object.defineProperty(AppState, 'currentState', { get: () => system.state.currentState });
 jest.mock('@react-native-community/netinfo', () => require('./support/device').system.netInfo);
@@ -29,6 +31,7 @@ jest.mock('../../node_modules/expo-crypto/build/ExpoCrypto', () =>
   require('../../node_modules/expo-crypto/build/ExpoCrypto.web'),
 );
 
+jest.mock('expo-notifications', () => require('@/platform/testing/notifications'));
 jest.mock('expo-image-picker', () => require('@/platform/testing/media-modules').picker);
 jest.mock('react-native-view-shot', () => require('@/platform/testing/media-modules').viewShot);
 jest.mock('expo-image-manipulator', () => ({

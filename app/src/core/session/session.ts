@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { atom, getDefaultStore } from 'jotai';
 
 import { credentials } from '@/platform/credentials';
+import { push } from '@/platform/push';
 import { storage } from '@/platform/storage';
 import { type Prompt, vault } from '@/platform/vault';
 
@@ -27,15 +28,21 @@ let refreshing: Promise<string> | undefined;
 
 /** Opens the remembered account from the disk alone, unless it is locked. It never waits for the network. */
 export async function restoreSession() {
-  await switchTo(null);
-  vault.close();
   const profileId = await storage.getItem(accountKey);
   await forgetOthers(profileId);
+  // A retry after a crash finds the account still open.
+  if (store.get(accountAtom)) return;
   const hasLock = profileId !== null && (await vault.isGuarded());
   store.set(hasLockAtom, hasLock);
   store.set(isLockedAtom, hasLock);
   if (profileId && !hasLock && !(await unlock())) throw new Error('The keychain is unavailable');
   void sendSignOut();
+}
+
+/** Drops the key, the tokens and the cache from memory, as the end of the process does. */
+export async function closeSession() {
+  await switchTo(null);
+  vault.close();
 }
 
 credentials.onChangeElsewhere(() => void storage.getItem(accountKey).then(switchTo));
@@ -82,6 +89,7 @@ export async function beginSession(tokens: Tokens) {
     if (await credentials.proof()) await retire();
   }
   if (tokens.profileId !== store.get(accountAtom)) {
+    await forgetUnopened();
     await switchTo(null);
     // A new key opens nothing that the last one sealed.
     if (await vault.isGuarded()) await forgetOthers(null);
@@ -100,7 +108,13 @@ async function retire() {
   await storage.setItem(unsentSignOutKey, 'yes');
 }
 
+// Without the key, the token cannot be read and the server cannot be told. So the phone itself stops the pushes.
+async function forgetUnopened() {
+  if (!store.get(accountAtom) && (await storage.getItem(accountKey))) await push.forget();
+}
+
 async function wipe() {
+  await forgetUnopened();
   await retire();
   await remember(null);
   await vault.destroy();

@@ -1,11 +1,10 @@
 import { router, useUnstableGlobalHref } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { isOutdatedAtom } from '@/core/api/transport';
 import { isLockedAtom } from '@/core/session/lock';
-import { accountAtom } from '@/core/session/session';
 
 import { LockScreen } from './lock-screen';
 import { UpdateScreen } from './update-screen';
@@ -15,28 +14,25 @@ const landingMs = 300;
 
 /** Whether the screens are mounted. The router forgets them as they go, so the one in front is noted and opened again. */
 function useScreensMounted(isClosed: boolean) {
-  const account = useAtomValue(accountAtom);
   const href = useUnstableGlobalHref();
   const [areGone, setAreGone] = useState(isClosed);
-  const left = useRef<{ account: string | null; href: string }>(undefined);
+  const [leftAt, setLeftAt] = useState<{ href: string }>();
   if (areGone && !isClosed) setAreGone(false);
 
   const leave = useEffectEvent(() => {
-    left.current = { account, href };
+    setLeftAt({ href });
     setAreGone(true);
   });
-  const comeBack = useEffectEvent(() => {
-    // Anywhere but at the start, a link has led there meanwhile.
-    if (left.current?.account === account && href === '/') router.navigate(left.current.href);
-    left.current = undefined;
-  });
-
   useEffect(() => {
-    if (areGone) return;
-    if (!isClosed) return comeBack();
+    if (areGone || !isClosed) return;
     const timer = setTimeout(leave, landingMs);
     return () => clearTimeout(timer);
   }, [isClosed, areGone]);
+
+  // At once, so that a link or a push that comes later opens on top of it.
+  useEffect(() => {
+    if (leftAt) router.push(leftAt.href);
+  }, [leftAt]);
 
   return !areGone;
 }

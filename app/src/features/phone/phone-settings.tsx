@@ -1,5 +1,7 @@
+import { PushSettings } from '@/features/push';
+
 import { LockSetting } from './lock-setting';
 
 export function PhoneSettings() {
-  return <LockSetting />;
+  return <><LockSetting /><PushSettings /></>;
 }
