@@ -151,10 +151,20 @@ test('it locks after 5 minutes away, shows and fetches nothing, and comes back t
   keychain.owner = 'confirms';
   await press('Unlock');
   await seeDraft();
-  console.log('CANGOBACK', router.canGoBack());
-  await press('Back');
-  return;
+  await act(() => router.back());
   await see(/^Hello, /);
+});
+
+test('a tab is still in front after unlocking', async () => {
+  await phoneWithLock();
+  await go('/messages');
+  await see('No conversations yet.');
+  keychain.owner = 'cancels';
+  await leaveFor(6);
+  await screensGone();
+  keychain.owner = 'confirms';
+  await press('Unlock');
+  await see('No conversations yet.');
 });
 
 test('setting the clock back does not keep it open', async () => {

@@ -4,7 +4,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 
 import { call, type Notification } from '@/core/api';
 import { hasMessage, isolate, useI18n } from '@/core/i18n';
-import { usePages, useWrite } from '@/core/queries';
+import { useIsOnline, usePages, useWrite } from '@/core/queries';
 import { ListScreen } from '@/core/screens/list-screen';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
@@ -17,6 +17,7 @@ import { kinds, targetOf } from './kinds';
 export function NotificationsScreen() {
   const { t, format } = useI18n();
   const pages = usePages('listNotifications', {});
+  const isOnline = useIsOnline();
   const read = useWrite((id: string) => call('readNotification', { id }));
   const readAll = useWrite(() => call('readAllNotifications', {}));
 
@@ -26,7 +27,7 @@ export function NotificationsScreen() {
   }
 
   function open(notification: Notification) {
-    if (!notification.read) read.mutate(notification.id);
+    if (!notification.read && isOnline) read.mutate(notification.id);
     const target = targetOf(notification);
     if (target) router.push(target);
   }
@@ -38,7 +39,12 @@ export function NotificationsScreen() {
       pages={pages}
       actions={
         pages.data?.some((item) => !item.read) && (
-          <IconButton icon={CheckCheck} label={t('notification.readAll')} onPress={() => readAll.mutate()} />
+          <IconButton
+            icon={CheckCheck}
+            label={t('notification.readAll')}
+            disabled={!isOnline}
+            onPress={() => readAll.mutate()}
+          />
         )
       }
       empty={<EmptyState icon={Bell} text={t('notification.empty')} />}

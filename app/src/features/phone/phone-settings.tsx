@@ -3,5 +3,10 @@ import { PushSettings } from '@/features/push';
 import { LockSetting } from './lock-setting';
 
 export function PhoneSettings() {
-  return <><LockSetting /><PushSettings /></>;
+  return (
+    <>
+      <LockSetting />
+      <PushSettings />
+    </>
+  );
 }

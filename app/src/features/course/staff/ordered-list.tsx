@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { call } from '@/core/api';
 import { isolate, useI18n } from '@/core/i18n';
-import { useWrite } from '@/core/queries';
+import { useIsOnline, useWrite } from '@/core/queries';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Menu } from '@/ui/menu';
@@ -28,6 +28,7 @@ interface Props<Item> {
 export function OrderedList<Item extends Entry>({ items, courseId, leading, describe }: Props<Item>) {
   const { t } = useI18n();
   const isWide = useIsWide();
+  const isOnline = useIsOnline();
   const { menuFor } = useLifecycle(courseId ? 'Lesson' : 'Course');
   // The server deals the named rows' own places out again, so a swap leaves a colleague's other moves alone.
   const swap = useWrite((ids: string[]) =>
@@ -42,7 +43,7 @@ export function OrderedList<Item extends Entry>({ items, courseId, leading, desc
       { label: t('editor.moveDown'), icon: ArrowDown, first: active[index + 1], second: active[index] },
     ].map(({ first, second, ...move }) => ({
       ...move,
-      disabled: !first || !second || swap.isPending,
+      disabled: !first || !second || swap.isPending || !isOnline,
       onPress: () => first && second && swap.mutate([first.id, second.id]),
     }));
 
