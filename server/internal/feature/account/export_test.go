@@ -54,7 +54,7 @@ func TestAnExportHoldsAllThatIsMineAndNothingPrivateOfOthers(t *testing.T) {
 	for _, mine := range append(l.personalFiles, leaverEmail, "\n    \"title\": \"مرحبا <Zoé> \\\"😀\\\"\"") {
 		assert.Contains(t, text, mine)
 	}
-	for _, private := range []string{secret, "argon2", "Seen by", l.friend.Email, l.recruit.Email, l.sponsor.Email} {
+	for _, private := range []string{secret, pushToken, "argon2", "Seen by", l.friend.Email, l.recruit.Email, l.sponsor.Email} {
 		assert.NotContains(t, text, private)
 	}
 }

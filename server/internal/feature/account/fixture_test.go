@@ -18,6 +18,7 @@ func TestMain(m *testing.M) { apptest.Main(m) }
 const (
 	leaverName  = "Zebulon Quince"
 	leaverEmail = "zquince@team.example"
+	pushToken   = "ExponentPushToken[leaver]"
 	// Everything that the leaver writes holds own, and everything private of the others holds secret.
 	own    = "quince-"
 	secret = "secret-"
@@ -55,6 +56,8 @@ func newLife(t *testing.T) *life {
 	l.leaver.Patch("/me", JSON{"avatarKey": l.upload(media.Avatar), "bio": own + "bio"}).OK()
 	l.leaver.Upload(media.Post) // never attached
 	l.Owner().Post("/staff/reset-codes", JSON{"memberId": l.leaver.ID, "password": apptest.Password}).OK()
+	l.leaver.Put("/push/phone", JSON{"token": pushToken}).OK()
+	l.leaver.Put("/push/preview", JSON{"on": true}).OK()
 	l.talk()
 	l.organise()
 	l.quarrel()

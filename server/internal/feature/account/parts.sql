@@ -11,6 +11,9 @@ FROM profiles p JOIN accounts a ON a.id = p.auth_uid LEFT JOIN visible_profiles(
 SELECT s.system, s.browser, s.signed_in_at AS "signedInAt", s.last_used_at AS "lastUsedAt"
 FROM sessions s JOIN profiles p ON p.auth_uid = s.account_id WHERE p.id = $1 ORDER BY s.signed_in_at;
 
+-- file: push-settings.json
+SELECT muted, preview FROM push_preferences WHERE profile_id = $1;
+
 -- file: reset-codes.json
 SELECT p.display_name AS "issuedBy", i.issued_at AS "issuedAt", i.used_at AS "usedAt"
 FROM issued_codes i LEFT JOIN profiles p ON p.id = i.issuer_id WHERE i.profile_id = $1 ORDER BY i.id;

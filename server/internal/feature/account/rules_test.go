@@ -50,11 +50,14 @@ var references = map[string]rule{
 	"uplines.leader_id": deleted, "uplines.member_id": deleted, "downline_sizes.leader_id": deleted, "signals.member_id": deleted,
 	"follow_notes.leader_id": deleted, "follow_notes.member_id": deleted,
 	"recommendations.leader_id": deleted, "recommendations.member_id": deleted,
+
+	"push_devices.session_id": deleted, "push_devices.profile_id": deleted, "push_preferences.profile_id": deleted,
 }
 
 const (
 	goesWithItsRow = "can name the member or their items only in a row that cascades"
 	neverAPerson   = "names no person and nothing of theirs"
+	leadsNowhere   = "a waiting push holds only the ids of rows that cascade, and is dropped unsent without them"
 )
 
 // looseIDs holds every other uuid column that has no foreign key and is not a row's own id.
@@ -65,6 +68,7 @@ var looseIDs = map[string]string{
 	"cases.item_id": goesWithItsRow, "decisions.item_id": goesWithItsRow, "swept_items.item_id": goesWithItsRow,
 	"mentions.item_id": goesWithItsRow, "signals.subject_id": goesWithItsRow, "assignments.submission_ids": goesWithItsRow,
 	"tasks.batch_id": neverAPerson, "events.series_id": neverAPerson,
+	"pushes.session_id": leadsNowhere, "pushes.notification_id": leadsNowhere, "pushes.message_id": leadsNowhere,
 }
 
 func TestEveryColumnThatCanReferToAMemberHasARule(t *testing.T) {
@@ -118,8 +122,8 @@ func TestNothingOfADeletedMemberIsLeftInAnyTableOrFile(t *testing.T) {
 		table, column, _ := strings.Cut(reference, ".")
 		assert.True(t, apptest.Scalar[bool](l.Env, "SELECT EXISTS (SELECT FROM "+table+" WHERE "+column+" = ANY($1))", ids), "give the leaver a row in %s", reference)
 	}
-	needles := slices.Concat([]string{"zebulon", "quince", leaverEmail, field(l.leaver.Get("/me"), "sponsorCode").(string)}, l.personalFiles)
-	for _, id := range slices.Concat(ids, l.items, apptest.Scalar[[]uuid.UUID](l.Env, "SELECT array_agg(id) FROM cases WHERE author_id = $1", l.leaver.ID)) {
+	needles := slices.Concat([]string{"zebulon", "quince", leaverEmail, pushToken, field(l.leaver.Get("/me"), "sponsorCode").(string)}, l.personalFiles)
+	for _, id := range slices.Concat(ids[:2], l.items, apptest.Scalar[[]uuid.UUID](l.Env, "SELECT array_agg(id) FROM cases WHERE author_id = $1", l.leaver.ID)) {
 		needles = append(needles, id.String())
 	}
 	before := l.everything(t)

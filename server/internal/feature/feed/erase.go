@@ -22,8 +22,10 @@ func (s *Service) Erase(ctx context.Context, tx pgx.Tx, profileID uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	if err := s.removed(ctx, tx, access.Comment, held...); err != nil {
-		return err
+	for _, id := range held {
+		if err := s.deps.Access.Removed(ctx, tx, access.Comment, id); err != nil {
+			return err
+		}
 	}
 	return q.ErasePosts(ctx, profileID)
 }

@@ -54,3 +54,13 @@ SELECT n.id, n.type, n.target_id, n.subject, n.outcome, n.read, n.created_at,
 FROM visible_notifications(@profile_id) n
 WHERE (n.created_at, n.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY n.created_at DESC, n.id DESC LIMIT @row_limit;
+
+-- Joins, since a deletion can bring tens of thousands of ids.
+-- name: Forget :many
+WITH gone AS (
+  DELETE FROM notifications WHERE id IN (
+    SELECT n.id FROM unnest(@ids::uuid[]) AS item(id) JOIN notifications n ON n.target_id = item.id
+    UNION SELECT n.id FROM unnest(@ids::uuid[]) AS item(id) JOIN notifications n ON n.source_id = item.id AND n.source_id <> n.target_id
+  ) RETURNING profile_id, read
+)
+SELECT DISTINCT gone.profile_id FROM gone WHERE NOT gone.read;
