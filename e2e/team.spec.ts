@@ -56,7 +56,7 @@ test('a leader opens the tree, sees who is stuck, and recommends a course to sev
   await page.getByRole('link', { name: 'Team', exact: true }).click();
   await page.getByRole('tab', { name: 'Downline' }).click();
   await expect(button(page, /Ana First.*0%/)).toBeVisible();
-  await expect(shown(page, 'Zoé Second')).toHaveCount(0);
+  await expect(button(page, /Zoé Second/)).toHaveCount(0);
   await button(page, 'Recruits of Ana First').click();
   await button(page, 'Select').click();
   await button(page, 'All shown').click();

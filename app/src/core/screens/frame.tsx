@@ -1,4 +1,4 @@
-import { type Href, router, useFocusEffect, useSegments } from 'expo-router';
+import { type Href, router, useFocusEffect, useIsFocused, useSegments } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
@@ -48,6 +48,7 @@ export function useRefreshControl() {
 export function Frame({ title, back, leading, actions, isPane, footer, width, children }: FrameProps) {
   const { words } = useUiLocale();
   const tabAction = use(TabActionContext);
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isAboveTabs = (useSegments() as string[]).includes('(tabs)') && !isWide;
@@ -58,6 +59,8 @@ export function Frame({ title, back, leading, actions, isPane, footer, width, ch
       <View
         role={isPane ? 'region' : 'main'}
         aria-label={isPane ? title : undefined}
+        // In a browser, the keyboard could otherwise reach the tabs behind this one.
+        {...{ inert: !isFocused }}
         className="flex-1 bg-ground"
         style={{
           paddingTop: insets.top,

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import { Button } from '@/ui/button';
 import { cx, useIsWide, useUiLocale } from '@/ui/theme';
@@ -36,16 +35,13 @@ export function ListScreen<Item extends object>({
     <Frame {...frame} width={width}>
       <View className={cx('flex-1 flex-row', hasPanes && columnOf(width))}>
         <View className={hasPanes ? 'w-2/5' : 'flex-1'}>
-          <FlashList
+          {/* In a browser, FlashList forgets its place on Back and leaves rows out of reading order. */}
+          <FlatList
             data={pages.data}
             keyExtractor={keyOf}
-            // The key keeps a recycled row from inheriting another item's state.
-            renderItem={({ item, index }) => (
-              <View key={keyOf(item, index)} className={cx(column, 'pb-3')}>
-                {renderItem(item)}
-              </View>
-            )}
-            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => <View className={cx(column, 'pb-3')}>{renderItem(item)}</View>}
+            initialNumToRender={15}
+            windowSize={9}
             keyboardShouldPersistTaps="handled"
             refreshControl={useRefreshControl()}
             onEndReached={pages.error ? undefined : pages.loadMore}

@@ -26,12 +26,12 @@ export function SummaryCard({ member, children }: { member: FollowUp; children?:
           <Text variant="small" tone="muted">
             {t('team.lastActive', { day: format.date(member.lastActiveDay) })}
           </Text>
-          <Text variant="small" tone="muted">
-            {t('directory.since', { month: format.month(member.joinedAt) })}
-          </Text>
         </View>
         <ProgressRing percent={member.progress} label={t('team.progress')} size={64} />
       </View>
+      <Text variant="small" tone="muted">
+        {t('directory.since', { month: format.month(member.joinedAt) })}
+      </Text>
       <Signals signals={member.signals} />
       {children}
     </Card>

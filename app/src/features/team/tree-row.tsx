@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Users from 'lucide-react-native/icons/users';
 import { Pressable, View } from 'react-native';
 
 import type { Person } from '@/core/api';
@@ -66,9 +67,10 @@ export function TreeRowView({ row, onToggle, onOpen, selection, isOpen }: TreeRo
             aria-label={t('team.recruitsOf', { name: nameOf(row) })}
             aria-expanded={isExpanded}
             onPress={() => onToggle(row.id)}
-            className="w-12 items-center justify-center self-stretch border-line -outline-offset-4 hover:bg-ground active:bg-sunken"
+            className="w-12 items-center justify-center self-stretch -outline-offset-4 hover:bg-ground active:bg-sunken"
           >
-            <Icon icon={isExpanded ? ChevronDown : ChevronRight} tone="accent" mirror />
+            <Icon icon={Users} size={18} tone="accent" />
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} tone="accent" />
           </Pressable>
         ) : (
           onToggle && <View className="w-12" />
