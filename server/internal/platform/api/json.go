@@ -21,7 +21,14 @@ var errNUL = errors.New("NUL")
 
 // jsonFormat tidies every string as it is read, so that limits count what is stored and no field can be forgotten.
 var jsonFormat = huma.Format{
-	Marshal: func(w io.Writer, value any) error { return json.MarshalWrite(w, value) },
+	// Written piece by piece, a list would take a system call for each few kilobytes.
+	Marshal: func(w io.Writer, value any) error {
+		encoded, err := json.Marshal(value)
+		if err == nil {
+			_, err = w.Write(encoded)
+		}
+		return err
+	},
 	Unmarshal: func(data []byte, into any) error {
 		if _, forValidation := into.(*any); forValidation {
 			return json.Unmarshal(data, into, tidyStrings)

@@ -9,6 +9,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/text/encoding/charmap"
 	"pgregory.net/rapid"
 
 	"ttc/internal/platform/api"
@@ -74,5 +75,19 @@ func TestADateIsReadOnlyWhereItsColumnSettlesIt(t *testing.T) {
 			dates.Observe(cell)
 		}
 		assert.Equal(t, expected, dates.Read(cells[0]), column)
+	}
+}
+
+func TestExcelsCodePagesAreToldApart(t *testing.T) {
+	t.Parallel()
+	for codePage, cells := range map[*charmap.Charmap][]string{
+		charmap.Windows1252: {"Zoé", "créée à Süßöl", "çà et là", "«\u00a0Été\u00a0»", "È"},
+		charmap.Windows1256: {"أحمد منصور", "مي", "Café مع ليلى"},
+	} {
+		for _, cell := range cells {
+			saved, err := codePage.NewEncoder().String(cell)
+			require.NoError(t, err)
+			require.Equal(t, cell, sheet.Decode(saved))
+		}
 	}
 }

@@ -4,6 +4,7 @@ package sheet
 import (
 	"bytes"
 	"net/http"
+	"regexp"
 	"strconv"
 	"unicode/utf8"
 
@@ -79,11 +80,17 @@ func endLinesAlike(content []byte) []byte {
 	return lines
 }
 
-// Decode gives UTF-8. What is not UTF-8 already is what Excel and Outlook write, Windows-1252.
+// wordOfAccents is how Arabic looks when read as Windows-1252. No Western word is accents alone.
+var wordOfAccents = regexp.MustCompile(`(^|\PL)[À-ÿ]{3,}($|\PL)|^[À-ÿ]{2}$`)
+
+// Decode gives UTF-8. What is not UTF-8 already is what Excel and Outlook write: Windows-1252, or 1256 for Arabic.
 func Decode(content string) string {
 	if utf8.ValidString(content) {
 		return content
 	}
 	decoded, _ := charmap.Windows1252.NewDecoder().String(content) // every byte has a character
+	if wordOfAccents.MatchString(decoded) {
+		decoded, _ = charmap.Windows1256.NewDecoder().String(content)
+	}
 	return decoded
 }

@@ -3,7 +3,8 @@
 SELECT p.id, p.display_name, coalesce(p.avatar_key, '')::text AS avatar_key, p.role, left(p.bio, 100)::text AS bio, left(p.search_name, 40)::text AS sort_name
 FROM visible_profiles(@viewer_id) p
 WHERE p.status = 'approved' AND (left(p.search_name, 40), p.id) > (@after_name::text, @after_id::uuid)
-  AND p.search_name LIKE ALL(ARRAY(SELECT containing(word) FROM unnest(@words::text[]) word))
+  -- Without coalesce the planner expects so few matches that it sorts all names instead.
+  AND coalesce(p.search_name LIKE ALL(ARRAY(SELECT containing(word) FROM unnest(@words::text[]) word)), false)
 ORDER BY left(p.search_name, 40), p.id LIMIT @row_limit;
 
 -- name: Search :many
