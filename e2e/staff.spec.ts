@@ -1,18 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import {
-  button,
-  expect,
-  field,
-  LAPTOP,
-  open,
-  type Person,
-  samplePhoto,
-  sampleVideo,
-  signInByCookie,
-  Team,
-  test,
-} from './support/index.ts';
+import { button, expect, field, LAPTOP, open, samplePhoto, sampleVideo, Team, test } from './support/index.ts';
 
 const text = (page: Page, words: string | RegExp) => page.getByText(words, { exact: true }).filter({ visible: true });
 

@@ -45,7 +45,7 @@ export function useOutbox(conversationId: string, thread: Message[] | undefined)
       // Without an attempt it dates from before a restart.
       return { ...message, state: attempt ? stateOf[attempt.status] : 'failed', error: attempt?.error };
     }),
-    send(text: string) {
+    send: (text: string) => {
       const message = { id: newId(), text, createdAt: new Date().toISOString() };
       mutate(message);
       update((all = []) => [...all, message]);

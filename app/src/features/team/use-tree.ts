@@ -42,7 +42,7 @@ export function useTree() {
     data: results[0]?.data && rowsUnder(undefined, 1),
     error: results.find((result) => result.error)?.error,
     refetch: () => Promise.all(results.map((result) => result.refetch())),
-    toggle(sponsorId: string) {
+    toggle: (sponsorId: string) => {
       const others = pieces.filter((piece) => piece.sponsorId !== sponsorId);
       setPieces(others.length < pieces.length ? others : [...pieces, { sponsorId }]);
     },
