@@ -6,6 +6,7 @@ import { checkGenerated } from '../builds/generated.ts';
 import { buildServer } from '../builds/server.ts';
 import { buildWeb } from '../builds/web.ts';
 import { appDir, fromRoot, root, serverDir } from '../lib/paths.ts';
+import { startPushStandIn } from '../lib/push-stand-in.ts';
 import { Failure, run } from '../lib/run.ts';
 import { step } from '../lib/step.ts';
 import type { Need } from '../setup/needs.ts';
@@ -85,13 +86,16 @@ export const parts: Record<string, Part> = {
     needs: ['go', 'postgres'],
     check: async (args) => {
       await buildServer();
-      const server = await startScratchServer();
+      const pushService = await startPushStandIn();
+      const server = await startScratchServer(['--push-url', pushService.origin]);
       try {
         await createTeam(server);
         process.env.TEST_SERVER_URL = server.origin;
+        process.env.TEST_PUSH_URL = pushService.origin;
         await show('jest', args, appDir);
       } finally {
         await server.stop();
+        pushService.stop();
       }
     },
   },
@@ -103,5 +107,9 @@ export const parts: Record<string, Part> = {
       await show('playwright', ['test', ...args]);
     },
   },
-  phones: { about: 'expo export for iOS and Android', needs: [], check: exportForPhones },
+  phones: {
+    about: 'expo export for iOS and Android, and the manifests of expo prebuild',
+    needs: [],
+    check: () => together(exportForPhones(), show('node', ['--test', 'scripts/checks/manifests.spec.ts'])),
+  },
 };

@@ -1,0 +1,1 @@
+export { pathOfLink as redirectSystemPath } from '@/features/shell/incoming-links';
