@@ -34,6 +34,7 @@ export default function configure({ config }: ConfigContext): ExpoConfig {
     ),
     ios: {
       bundleIdentifier: appId,
+      appStoreUrl: settings.appStoreUrl,
       supportsTablet: true,
       associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
       infoPlist: {

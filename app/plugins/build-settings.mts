@@ -8,6 +8,7 @@ export function buildSettingsOf(env: Record<string, string | undefined>) {
     linkHost: server?.protocol === 'https:' && !server.port ? server.hostname : undefined,
     appId: env.TTC_APP_ID || undefined,
     name: env.TTC_APP_NAME || undefined,
+    appStoreUrl: env.TTC_APP_STORE_URL || undefined,
     projectId: env.TTC_EXPO_PROJECT_ID || undefined,
     googleServicesFile: env.TTC_GOOGLE_SERVICES || undefined,
   };

@@ -2,6 +2,7 @@ const byOwner = {
   'android.permission': [
     'SYSTEM_ALERT_WINDOW',
     'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_IMAGES',
     'WRITE_EXTERNAL_STORAGE',
     'ACCESS_WIFI_STATE',
     'RECEIVE_BOOT_COMPLETED',

@@ -59,6 +59,7 @@ test('Android asks only for what the app uses, the libraries’ own manifests in
   const asked = new Set(named.map(nameOf).filter((name) => !blocked.includes(name)));
   assert.deepEqual([...asked].map((name) => name.replace('android.permission.', '')).sort(), [
     'ACCESS_NETWORK_STATE',
+    'DETECT_SCREEN_CAPTURE', // expo-screen-capture, which hides a locked app's screen, needs it to start
     'INTERNET',
     'POST_NOTIFICATIONS',
     'READ_CALENDAR',
