@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { currentAccessToken, renewAccessToken } from '@/core/session/session';
 import { phone as pushes } from '@/platform/testing/notifications';
+import { confirm } from '@/ui/confirm';
 
 import {
   agree,
@@ -165,6 +166,15 @@ test('a tab is still in front after unlocking', async () => {
   keychain.owner = 'confirms';
   await press('Unlock');
   await see('No conversations yet.');
+});
+
+test('a question left open cannot be answered through the lock', async () => {
+  await phoneWithLock();
+  const answer = confirm({ title: 'Delete Zoé’s number?', action: 'Delete' });
+  keychain.owner = 'cancels';
+  await leaveFor(6);
+  expect(await answer).toBe(false);
+  expect(screen.queryByText('Delete Zoé’s number?')).toBeNull();
 });
 
 test('setting the clock back does not keep it open', async () => {

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { measureItemLayout } from '@shopify/flash-list/dist/recyclerview/utils/measureLayout';
+
 import { launch, layOut, routes, screen, signIn, waitFor } from './support/phone';
 import { applicant, conversation, course, member, theOwner, unique } from './support/team';
 
 const world = {};
 
 beforeAll(async () => {
+  // Other tests add rows to the same lists, so rows are low enough for a whole page to be drawn.
+  measureItemLayout.mockReturnValue({ x: 0, y: 0, width: 400, height: 25 });
   const owner = await theOwner();
   const leader = await member({ displayName: 'Lina Leader' });
   const { sponsorCode } = await leader.call('getMe');

@@ -11,7 +11,6 @@ export const maxRowBytes = 500_000;
 export const maxBytes = 3_000_000;
 export const maxRows = 500;
 
-const writeDelayMs = 300;
 const version = Constants.expoConfig?.version;
 
 interface Row {
@@ -94,7 +93,8 @@ export function keepOnDisk(client: QueryClient, profileId: string, pagesKept: (k
         event.type === 'removed' || (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
       if (!isNews || pagesKept(query.queryKey) === 0) return;
       changed.add(query);
-      timer ??= setTimeout(flush, writeDelayMs);
+      // Without delay: the app may be closed right after a read.
+      timer ??= setTimeout(flush);
     });
   }
 

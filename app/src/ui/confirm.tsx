@@ -22,8 +22,10 @@ function answer(isConfirmed: boolean) {
   store.set(questionAtom, null);
 }
 
+export const withdrawQuestion = () => answer(false);
+
 export function confirm(question: Question) {
-  answer(false);
+  withdrawQuestion();
   return new Promise<boolean>((resolve) => store.set(questionAtom, { ...question, resolve }));
 }
 

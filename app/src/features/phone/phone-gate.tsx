@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { isOutdatedAtom } from '@/core/api/transport';
 import { isLockedAtom } from '@/core/session/lock';
+import { withdrawQuestion } from '@/ui/confirm';
 
 import { LockScreen } from './lock-screen';
 import { UpdateScreen } from './update-screen';
@@ -25,6 +26,7 @@ function useScreensMounted(isClosed: boolean) {
   });
   useEffect(() => {
     if (areGone || !isClosed) return;
+    withdrawQuestion();
     const timer = setTimeout(leave, landingMs);
     return () => clearTimeout(timer);
   }, [isClosed, areGone]);
