@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"io/fs"
 	"path"
+	"strings"
 	"testing"
 	"time"
 
@@ -34,7 +35,7 @@ func TestAnExportHoldsAllThatIsMineAndNothingPrivateOfOthers(t *testing.T) {
 	t.Parallel()
 	l := newLife(t)
 	create(l.leaver, "/tasks", JSON{"title": "مرحبا <Zoé> \"😀\""})
-	var text string
+	var written strings.Builder
 	var pictures []string
 	for name, content := range unzip(t, l.Anonymous().Get(exportLink(l.leaver))) {
 		if path.Ext(name) != ".json" {
@@ -45,11 +46,12 @@ func TestAnExportHoldsAllThatIsMineAndNothingPrivateOfOthers(t *testing.T) {
 		var rows []JSON
 		require.NoError(t, json.Unmarshal(content, &rows), name)
 		assert.NotEmpty(t, rows, name)
-		text += string(content)
+		written.Write(content)
 	}
 	assert.ElementsMatch(t, l.personalFiles, pictures)
-	for _, written := range []string{"bio", "post", "comment", "message", "unanswered", "task", "goal", "contact", "note", "answer", "review"} {
-		assert.Contains(t, text, own+written)
+	text := written.String()
+	for _, kind := range []string{"bio", "post", "comment", "message", "unanswered", "task", "goal", "contact", "note", "answer", "review"} {
+		assert.Contains(t, text, own+kind)
 	}
 	for _, mine := range append(l.personalFiles, leaverEmail, "\n    \"title\": \"مرحبا <Zoé> \\\"😀\\\"\"") {
 		assert.Contains(t, text, mine)
