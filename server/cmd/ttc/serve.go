@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io/fs"
 	"log/slog"
@@ -17,32 +16,22 @@ import (
 
 	"ttc/internal/app"
 	"ttc/internal/demo"
-	"ttc/internal/platform/blob"
 	"ttc/internal/platform/clock"
 	"ttc/internal/platform/datadir"
-	"ttc/internal/platform/db"
-	"ttc/internal/platform/localpg"
 	"ttc/internal/platform/webapp"
-	"ttc/migrations"
 )
 
-const (
-	// diskReserve is what uploads leave free for Postgres.
-	diskReserve   = 1 << 30
-	shutdownGrace = 10 * time.Second
-)
+const shutdownGrace = 10 * time.Second
 
 type serveCommand struct {
-	Port        uint16     `default:"8080" help:"The port to listen on; 0 takes any free one."`
-	Host        string     `default:"127.0.0.1" help:"The address to listen on."`
-	Data        string     `placeholder:"DIR" help:"The folder for the database, files and secret. Default: the system's usual place for this user."`
-	DatabaseURL string     `placeholder:"URL" help:"A Postgres to use instead of the private one in the data folder."`
-	PublicURL   string     `placeholder:"URL" help:"The address that people use. Default: http://localhost:PORT."`
-	Web         string     `placeholder:"DIR" help:"The browser build, to serve at /app/."`
-	Demo        bool       `help:"Open a fictional team, in a data folder of its own."`
-	LogLevel    slog.Level `default:"info" help:"debug (each request), info, warn or error."`
+	Port      uint16     `default:"8080" help:"The port to listen on; 0 takes any free one."`
+	Host      string     `default:"127.0.0.1" help:"The address to listen on."`
+	PublicURL string     `placeholder:"URL" help:"The address that people use. Default: http://localhost:PORT."`
+	Web       string     `placeholder:"DIR" help:"The browser build, to serve at /app/."`
+	LogLevel  slog.Level `default:"info" help:"debug (each request), info, warn or error."`
 
-	Options app.Options `embed:""`
+	Storage storageFlags `embed:""`
+	Options app.Options  `embed:""`
 }
 
 func (c *serveCommand) Run() error {
@@ -62,9 +51,6 @@ func (c *serveCommand) run(ctx context.Context) error {
 	if err := c.checkAddress(); err != nil {
 		return err
 	}
-	if c.Demo && c.DatabaseURL != "" {
-		return errors.New("the demo keeps its own database. Start it without --database-url or TTC_DATABASE_URL")
-	}
 	// The port and the build come first: they fail fastest, and root may be needed to open them.
 	listener, err := c.listen()
 	if err != nil {
@@ -78,30 +64,12 @@ func (c *serveCommand) run(ctx context.Context) error {
 	if config.Web, err = c.openWeb(); err != nil {
 		return err
 	}
-	dir, err := c.openData()
+	dir, closeStorage, err := c.Storage.open(ctx, &config)
+	defer closeStorage()
 	if err != nil {
 		return err
 	}
-	defer dir.Close()
-	config.Secret, config.Files = dir.Secret, blob.Disk{Dir: dir.Files(), Reserve: diskReserve}
-
-	databaseURL := c.DatabaseURL
-	if databaseURL == "" {
-		cluster, err := localpg.Start(ctx, dir.Postgres(), config.Log)
-		if err != nil {
-			return err
-		}
-		defer cluster.Stop()
-		databaseURL = cluster.URL("postgres")
-	}
-	if config.Pool, err = db.Open(ctx, databaseURL); err != nil {
-		return err
-	}
-	defer config.Pool.Close()
-	if err := db.Migrate(ctx, config.Pool, migrations.Files); err != nil {
-		return err
-	}
-	if c.Demo {
+	if c.Storage.Demo {
 		if err := demo.Seed(ctx, config); err != nil {
 			return err
 		}
@@ -126,19 +94,6 @@ func (c *serveCommand) openWeb() (fs.FS, error) {
 		return nil, fmt.Errorf("%s holds no browser build. Check --web", c.Web)
 	}
 	return root.FS(), nil
-}
-
-func (c *serveCommand) openData() (dir *datadir.Dir, err error) {
-	path, name := c.Data, "ttc"
-	if c.Demo {
-		name = "ttc-demo"
-	}
-	if path == "" {
-		if path, err = datadir.Default(name); err != nil {
-			return nil, fmt.Errorf("cannot find a place for the data: %w. Choose one with --data", err)
-		}
-	}
-	return datadir.Open(path, c.Demo)
 }
 
 // announce ends with the line that scripts wait for.

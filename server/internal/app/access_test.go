@@ -45,7 +45,7 @@ type callTable map[string]func(s scene) call
 var callTables = []callTable{
 	baseCalls, courseCalls, feedCalls, chatCalls, moderationCalls,
 	taskCalls, goalCalls, contactCalls, calendarCalls, boardCalls, teamCalls,
-	accountCalls, pushCalls, videoCalls,
+	accountCalls, pushCalls, videoCalls, adminCalls, operationsCalls,
 }
 
 var baseCalls = callTable{

@@ -60,8 +60,9 @@ type Config struct {
 	// PublicURL is the origin that people use, without a final slash.
 	PublicURL string
 	// Web is the browser build, or nil to serve the API alone.
-	Web fs.FS
-	Log *slog.Logger
+	Web     fs.FS
+	Log     *slog.Logger
+	Backups BackupConfig
 	Options
 }
 
@@ -168,6 +169,8 @@ func New(c Config) *App {
 	a.addAccounts(router)
 	a.addPhones(router, mux)
 	a.addVideo(router)
+	a.addAdministration(router)
+	a.addBackups(router)
 	a.addPages(mux)
 
 	a.Handler, a.OpenAPI = mux, router.OpenAPI()

@@ -13,12 +13,13 @@ import (
 // tiers run from the bottom up. A package may import from its own tier and those below.
 var tiers = [][]string{
 	{"internal/platform", "migrations"},
-	{"internal/feature/settings", "internal/feature/media", "internal/feature/notification", "internal/feature/points", "internal/feature/member", "internal/feature/access"},
+	{"internal/feature/settings", "internal/feature/media", "internal/feature/notification", "internal/feature/points", "internal/feature/member", "internal/feature/access", "internal/feature/audit"},
 	{
 		"internal/feature/auth", "internal/feature/course", "internal/feature/feed", "internal/feature/chat", "internal/feature/directory", "internal/feature/push", "internal/feature/video",
 		"internal/feature/calendar", "internal/feature/board", "internal/feature/task", "internal/feature/goal", "internal/feature/contact",
 	},
 	{"internal/feature/team", "internal/feature/moderation", "internal/feature/home", "internal/feature/account"},
+	{"internal/feature/roster", "internal/feature/invitation", "internal/feature/dashboard", "internal/feature/backup"},
 	{"internal/app"},
 	{"internal/demo"},
 	{"cmd"},

@@ -1,4 +1,5 @@
 import account from './account.json';
+import admin from './admin.json';
 import auth from './auth.json';
 import board from './board.json';
 import calendar from './calendar.json';
@@ -11,6 +12,7 @@ import errors from './errors.json';
 import feed from './feed.json';
 import member from './member.json';
 import moderation from './moderation.json';
+import operations from './operations.json';
 import phone from './phone.json';
 import points from './points.json';
 import push from './push.json';
@@ -20,6 +22,7 @@ import video from './video.json';
 
 export const messages = {
   ...account,
+  ...admin,
   ...auth,
   ...board,
   ...calendar,
@@ -32,6 +35,7 @@ export const messages = {
   ...feed,
   ...member,
   ...moderation,
+  ...operations,
   ...phone,
   ...points,
   ...push,
