@@ -23,49 +23,89 @@ type storageFlags struct {
 	Demo        bool   `help:"Open a fictional team, in a data folder of its own."`
 }
 
-// open gives config its secret, files and database. Call closeAll also after a failure.
+// open gives config its secret, files and an up-to-date database. Call closeAll also after a failure.
 func (f storageFlags) open(ctx context.Context, config *app.Config) (dir *datadir.Dir, closeAll func(), err error) {
-	var closers []func()
-	closeAll = func() {
-		for _, closeOne := range slices.Backward(closers) {
-			closeOne()
-		}
+	s := &storage{storageFlags: f, config: config}
+	if err := s.connect(ctx, datadir.Open); err != nil {
+		return nil, s.close, err
 	}
-	if f.Demo && f.DatabaseURL != "" {
-		return nil, closeAll, errors.New("the demo keeps its own database. Start it without --database-url or TTC_DATABASE_URL")
-	}
-	opened, err := f.openData()
-	if err != nil {
-		return nil, closeAll, err
-	}
-	closers = append(closers, func() { opened.Close() })
-	config.Secret, config.Files = opened.Secret, blob.Disk{Dir: opened.Files(), Reserve: diskReserve}
-
-	databaseURL := f.DatabaseURL
-	if databaseURL == "" {
-		cluster, err := localpg.Start(ctx, opened.Postgres(), config.Log)
-		if err != nil {
-			return nil, closeAll, err
-		}
-		closers = append(closers, func() { cluster.Stop() })
-		databaseURL = cluster.URL("postgres")
-	}
-	if config.Pool, err = db.Open(ctx, databaseURL); err != nil {
-		return nil, closeAll, err
-	}
-	closers = append(closers, config.Pool.Close)
-	return opened, closeAll, db.Migrate(ctx, config.Pool, migrations.Files)
+	return s.dir, s.close, db.Migrate(ctx, config.Pool, migrations.Files)
 }
 
-func (f storageFlags) openData() (dir *datadir.Dir, err error) {
-	path, name := f.Data, "ttc"
+// visit is open for a command that works whether or not a server is running. It creates no team and migrates nothing.
+func (f storageFlags) visit(ctx context.Context, config *app.Config) (closeAll func(), err error) {
+	s := &storage{storageFlags: f, config: config}
+	return s.close, s.connect(ctx, func(path string, demo bool) (*datadir.Dir, error) {
+		if f.DatabaseURL == "" && !localpg.Exists((&datadir.Dir{Path: path}).Postgres()) {
+			return nil, fmt.Errorf("%s holds no team. Give the server's --data or --database-url", path)
+		}
+		return datadir.Visit(path, demo)
+	})
+}
+
+type storage struct {
+	storageFlags
+	config  *app.Config
+	dir     *datadir.Dir
+	closers []func()
+}
+
+func (s *storage) close() {
+	for _, closeOne := range slices.Backward(s.closers) {
+		closeOne()
+	}
+}
+
+func (s *storage) connect(ctx context.Context, enter func(path string, demo bool) (*datadir.Dir, error)) error {
+	if s.Demo && s.DatabaseURL != "" {
+		return errors.New("the demo keeps its own database. Start it without --database-url or TTC_DATABASE_URL")
+	}
+	path, err := s.dataPath()
+	if err != nil {
+		return err
+	}
+	if s.dir, err = enter(path, s.Demo); err != nil {
+		return err
+	}
+	s.closers = append(s.closers, s.dir.Close)
+	s.config.Secret, s.config.Files = s.dir.Secret, blob.Disk{Dir: s.dir.Files(), Reserve: diskReserve}
+	url, err := s.startDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	if s.config.Pool, err = db.Open(ctx, url); err != nil {
+		return err
+	}
+	s.closers = append(s.closers, s.config.Pool.Close)
+	return nil
+}
+
+func (s *storage) startDatabase(ctx context.Context) (url string, err error) {
+	switch {
+	case s.DatabaseURL != "":
+		return s.DatabaseURL, nil
+	case s.dir.IsServed:
+		return localpg.RunningURL(s.dir.Postgres(), "postgres")
+	}
+	cluster, err := localpg.Start(ctx, s.dir.Postgres(), s.config.Log)
+	if err != nil {
+		return "", err
+	}
+	s.closers = append(s.closers, cluster.Stop)
+	return cluster.URL("postgres"), nil
+}
+
+func (f storageFlags) dataPath() (string, error) {
+	if f.Data != "" {
+		return f.Data, nil
+	}
+	name := "ttc"
 	if f.Demo {
 		name = "ttc-demo"
 	}
-	if path == "" {
-		if path, err = datadir.Default(name); err != nil {
-			return nil, fmt.Errorf("cannot find a place for the data: %w. Choose one with --data", err)
-		}
+	path, err := datadir.Default(name)
+	if err != nil {
+		return "", fmt.Errorf("cannot find a place for the data: %w. Choose one with --data", err)
 	}
-	return datadir.Open(path, f.Demo)
+	return path, nil
 }

@@ -24,7 +24,9 @@ const (
 type Dir struct {
 	Path   string
 	Secret []byte
-	lock   *os.File
+	// IsServed tells a visitor that another process has the folder open.
+	IsServed bool
+	lock     *os.File
 }
 
 // Default is the system's usual place for this user's data.
@@ -45,13 +47,18 @@ func Default(name string) (string, error) {
 
 // Open creates or reopens a data folder. When the process runs as root, it continues as an unprivileged user.
 // A folder holds either the demo or a real team, for good.
-func Open(path string, demo bool) (*Dir, error) {
+func Open(path string, demo bool) (*Dir, error) { return enter(path, demo, false) }
+
+// Visit is Open for a command that can work beside a running server.
+func Visit(path string, demo bool) (*Dir, error) { return enter(path, demo, true) }
+
+func enter(path string, demo, isVisit bool) (*Dir, error) {
 	path, err := filepath.Abs(path)
 	if err != nil {
 		return nil, err
 	}
 	dir := &Dir{Path: path}
-	if err := dir.open(demo); err != nil {
+	if err := dir.open(demo, isVisit); err != nil {
 		dir.Close()
 		if failure, ok := errors.AsType[*fs.PathError](err); ok {
 			err = failure.Err
@@ -61,7 +68,7 @@ func Open(path string, demo bool) (*Dir, error) {
 	return dir, nil
 }
 
-func (d *Dir) open(demo bool) error {
+func (d *Dir) open(demo, isVisit bool) error {
 	if err := os.MkdirAll(d.Path, 0o755); err != nil {
 		return err
 	}
@@ -80,7 +87,7 @@ func (d *Dir) open(demo bool) error {
 	if d.lock, err = os.OpenFile(d.join(lockFile), os.O_CREATE|os.O_RDWR, 0o600); err != nil {
 		return err
 	}
-	if err := syscall.Flock(int(d.lock.Fd()), syscall.LOCK_EX|syscall.LOCK_NB); err != nil {
+	if d.IsServed = syscall.Flock(int(d.lock.Fd()), syscall.LOCK_EX|syscall.LOCK_NB) != nil; d.IsServed && !isVisit {
 		return errors.New("another server is running on it")
 	}
 	if err := d.claimFor(demo); err != nil {

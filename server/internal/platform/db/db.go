@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"io/fs"
 	"net"
 	"runtime"
 	"strings"
@@ -16,9 +15,6 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
-	"github.com/pressly/goose/v3"
-	"github.com/pressly/goose/v3/lock"
 )
 
 // Conn is a pool or a transaction.
@@ -57,23 +53,6 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("cannot reach the database: %w", err)
 	}
 	return pool, nil
-}
-
-// Migrate applies the missing migrations, under a lock so that instances can start together.
-func Migrate(ctx context.Context, pool *pgxpool.Pool, migrations fs.FS) error {
-	locker, err := lock.NewPostgresSessionLocker()
-	if err != nil {
-		return err
-	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, stdlib.OpenDBFromPool(pool), migrations, goose.WithSessionLocker(locker))
-	if err != nil {
-		return err
-	}
-	defer provider.Close()
-	if _, err := provider.Up(ctx); err != nil {
-		return fmt.Errorf("cannot update the database: %w", err)
-	}
-	return nil
 }
 
 // InTx runs fn in a transaction and gives its result once that has committed.

@@ -69,6 +69,25 @@ func (c *Cluster) URL(database string) string {
 	return "postgres://ttc@/" + database + "?port=5432&sslmode=disable&host=" + strings.ReplaceAll(url.QueryEscape(c.socketDir), "+", "%20")
 }
 
+// Exists tells whether dir holds a cluster.
+func Exists(dir string) bool {
+	_, err := os.Stat((&Cluster{dir: dir}).dataPath())
+	return !errors.Is(err, os.ErrNotExist)
+}
+
+// RunningURL connects to the cluster that another process runs in dir.
+func RunningURL(dir, database string) (string, error) {
+	const socketLine = 4
+	c := &Cluster{dir: dir}
+	recorded, _ := os.ReadFile(c.pidPath())
+	lines := strings.Split(string(recorded), "\n")
+	if len(lines) <= socketLine || lines[socketLine] == "" {
+		return "", errors.New("the server's database is not running. Try again in a moment")
+	}
+	c.socketDir = lines[socketLine]
+	return c.URL(database), nil
+}
+
 // Stop shuts Postgres down cleanly and waits for it.
 func (c *Cluster) Stop() {
 	c.stop()
