@@ -101,3 +101,11 @@ sql:
     schema: migrations
     queries: internal/feature/video/queries
     gen: { go: { <<: *go, out: internal/feature/video/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/platform/pairing/queries.sql
+    gen: { go: { <<: *go, out: internal/platform/pairing/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/backup/queries
+    gen: { go: { <<: *go, out: internal/feature/backup/store } }

@@ -15,6 +15,10 @@ import (
 type commands struct {
 	Serve   serveCommand   `cmd:"" help:"Run the server."`
 	OpenAPI openAPICommand `cmd:"" name:"openapi" help:"Print the OpenAPI document."`
+
+	Backup      backupCommand      `cmd:"" help:"Back up the team now. The server may be running."`
+	Restore     restoreCommand     `cmd:"" help:"Bring a team back from its backups."`
+	RecoveryKey recoveryKeyCommand `cmd:"" help:"Print the key that opens the backups."`
 }
 
 func main() {

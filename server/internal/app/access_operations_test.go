@@ -1,3 +1,9 @@
 package app_test
 
-var operationsCalls = callTable{}
+import "ttc/internal/apptest"
+
+var operationsCalls = callTable{
+	"getServerStatus": func(scene) call { return call{expected: staff} },
+	"requestBackup":   func(scene) call { return call{expected: owner} },
+	"showRecoveryKey": func(scene) call { return call{owner, nil, JSON{"password": apptest.Password}} },
+}

@@ -27,7 +27,7 @@ func (o MailOptions) server() *mail.Server {
 func (a *App) Accounts() *account.Service {
 	return account.New(account.Deps{
 		Pool: a.Pool, Clock: a.Clock, Secret: a.Secret, PublicURL: a.PublicURL,
-		Auth: a.Auth, Members: a.Members, Media: a.Media,
+		Auth: a.Auth, Members: a.Members, Media: a.Media, NoteDeletion: a.noteDeletion,
 		Contested:  []account.Contested{a.Feed, a.Chat},
 		Forgetters: []account.Forgetter{a.Notifications, a.Access},
 		Erasers:    []account.Eraser{a.Points, a.Feed, a.Chat, a.Media, a.Auth},

@@ -17,6 +17,7 @@ import (
 
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/auth"
+	"ttc/internal/feature/backup"
 	"ttc/internal/feature/board"
 	"ttc/internal/feature/calendar"
 	"ttc/internal/feature/chat"
@@ -96,6 +97,7 @@ type App struct {
 	Contacts      *contact.Service
 	Calendar      *calendar.Service
 	Board         *board.Service
+	Backup        *backup.Service
 	Team          *team.Service
 	Moderation    *moderation.Service
 }

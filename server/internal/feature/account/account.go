@@ -32,6 +32,8 @@ type Deps struct {
 	Contested  []Contested
 	Forgetters []Forgetter
 	Erasers    []Eraser
+	// NoteDeletion keeps the mark of a committed deletion outside the database.
+	NoteDeletion func(ctx context.Context, mark []byte)
 }
 
 // Service exports and deletes accounts.

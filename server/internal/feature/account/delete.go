@@ -50,8 +50,15 @@ func (s *Service) deleteAccount(ctx context.Context, caller api.Caller, in *api.
 		return err
 	}
 	// Someone who has confirmed may close the app.
-	return s.delete(context.WithoutCancel(ctx), caller.ProfileID)
+	ctx = context.WithoutCancel(ctx)
+	if err := s.delete(ctx, caller.ProfileID); err != nil {
+		return err
+	}
+	s.deps.NoteDeletion(ctx, s.markOf(caller.ProfileID))
+	return nil
 }
+
+func (s *Service) markOf(profileID uuid.UUID) []byte { return s.markKey.Sign(profileID[:]) }
 
 func (s *Service) delete(ctx context.Context, profileID uuid.UUID) error {
 	ctx, cancel := context.WithTimeout(ctx, deletionTimeout)
@@ -83,7 +90,7 @@ func (s *Service) erase(ctx context.Context, tx pgx.Tx, profileID uuid.UUID) err
 			return err
 		}
 	}
-	return q.RecordDeletion(ctx, store.RecordDeletionParams{Mark: s.markKey.Sign(profileID[:]), Now: s.deps.Clock.Now()})
+	return q.RecordDeletion(ctx, store.RecordDeletionParams{Mark: s.markOf(profileID), Now: s.deps.Clock.Now()})
 }
 
 func (s *Service) lock(ctx context.Context, tx pgx.Tx, profileID uuid.UUID) error {
@@ -114,7 +121,7 @@ func (s *Service) Repeat(ctx context.Context, marks [][]byte) error {
 	}
 	profileIDs, failures := s.queries.ListProfileIDs(ctx)
 	for _, id := range profileIDs {
-		if isMarked[string(s.markKey.Sign(id[:]))] {
+		if isMarked[string(s.markOf(id))] {
 			failures = errors.Join(failures, s.delete(ctx, id))
 		}
 	}

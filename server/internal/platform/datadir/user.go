@@ -15,23 +15,24 @@ import (
 const serviceUser = "ttc"
 
 // leaveRoot makes the whole process run as the folder's owner. A folder of root's goes to the service user first.
-func leaveRoot(path string) error {
-	info, err := os.Stat(path)
+func (d *Dir) leaveRoot() error {
+	path := d.Path
+	uid, gid, err := ownerOf(path)
 	if err != nil {
 		return err
 	}
-	owner := info.Sys().(*syscall.Stat_t)
-	uid, gid := int(owner.Uid), int(owner.Gid)
 	if uid == 0 {
 		if uid, gid, err = serviceIDs(); err != nil {
 			return err
 		}
 		// The whole tree, since root may have copied it here from another machine.
-		if err := filepath.WalkDir(path+"/.", func(entry string, _ fs.DirEntry, err error) error {
-			return errors.Join(err, os.Lchown(entry, uid, gid))
-		}); err != nil {
+		if err := give(path, uid, gid); err != nil {
 			return err
 		}
+	}
+	giveAnnex(d.options.Annex, uid, gid)
+	if d.options.KeepsRoot {
+		return nil
 	}
 	if err := errors.Join(syscall.Setgroups(nil), syscall.Setgid(gid), syscall.Setuid(uid)); err != nil {
 		return fmt.Errorf("cannot give up root: %w", err)
@@ -40,6 +41,46 @@ func leaveRoot(path string) error {
 		return fmt.Errorf("the server works as an unprivileged user, who may not enter %s", closedAncestor(path))
 	}
 	return os.Chdir(path)
+}
+
+// giveAnnex takes only what is root's, and the parent only if it holds nothing else.
+func giveAnnex(annex string, uid, gid int) {
+	if owner, _, err := ownerOf(annex); err != nil || owner != 0 {
+		return
+	}
+	_ = give(annex, uid, gid)
+	parent := filepath.Dir(annex)
+	if owner, _, err := ownerOf(parent); err == nil && owner == 0 {
+		if entries, err := os.ReadDir(parent); err == nil && !holdsMoreThan(entries, filepath.Base(annex)) {
+			_ = os.Chown(parent, uid, gid)
+		}
+	}
+}
+
+func (d *Dir) giveBack() {
+	uid, gid, err := ownerOf(d.Path)
+	if err != nil {
+		return
+	}
+	_ = give(d.Path, uid, gid)
+	if owner, _, err := ownerOf(d.options.Annex); err == nil && owner == uid {
+		_ = give(d.options.Annex, uid, gid)
+	}
+}
+
+func give(tree string, uid, gid int) error {
+	return filepath.WalkDir(tree+"/.", func(entry string, _ fs.DirEntry, err error) error {
+		return errors.Join(err, os.Lchown(entry, uid, gid))
+	})
+}
+
+func ownerOf(path string) (uid, gid int, err error) {
+	info, err := os.Stat(path)
+	if err != nil {
+		return 0, 0, err
+	}
+	owner := info.Sys().(*syscall.Stat_t)
+	return int(owner.Uid), int(owner.Gid), nil
 }
 
 func closedAncestor(path string) string {

@@ -118,6 +118,11 @@ func (c *Cluster) prepare(ctx context.Context) (err error) {
 		if c.socketDir, err = os.MkdirTemp("/tmp", "ttc-"); err != nil {
 			return err
 		}
+		if user := c.user(); user != nil {
+			if err := os.Chown(c.socketDir, int(user.Uid), int(user.Gid)); err != nil {
+				return err
+			}
+		}
 	}
 	if _, err := os.Stat(c.dataPath()); !errors.Is(err, os.ErrNotExist) {
 		return err
@@ -233,12 +238,17 @@ func (c *Cluster) command(ctx context.Context, program string, args ...string) *
 	cmd.Dir = c.dir
 	cmd.Env = []string{"LC_ALL=C", "PATH=" + os.Getenv("PATH")}
 	// In its own group, Ctrl-C doesn't reach Postgres before the server has finished its requests.
-	cmd.SysProcAttr = &syscall.SysProcAttr{Setpgid: true}
+	cmd.SysProcAttr = &syscall.SysProcAttr{Setpgid: true, Credential: c.user()}
 	endWithParent(cmd.SysProcAttr)
-	// Postgres refuses root, which is what tests often run as.
-	if info, err := os.Stat(c.dir); err == nil && os.Geteuid() == 0 {
-		owner := info.Sys().(*syscall.Stat_t)
-		cmd.SysProcAttr.Credential = &syscall.Credential{Uid: owner.Uid, Gid: owner.Gid}
-	}
 	return cmd
+}
+
+// user is nil unless this process is root, which Postgres refuses. Then it is the folder's owner.
+func (c *Cluster) user() *syscall.Credential {
+	info, err := os.Stat(c.dir)
+	if err != nil || os.Geteuid() != 0 {
+		return nil
+	}
+	owner := info.Sys().(*syscall.Stat_t)
+	return &syscall.Credential{Uid: owner.Uid, Gid: owner.Gid}
 }

@@ -15,22 +15,22 @@ import (
 
 const oldestMajor = 15
 
-// usualPlaces are where Debian, Red Hat and Homebrew keep server programs that are not on PATH.
+// usualPlaces are where Debian, Red Hat and Homebrew keep programs that are not on PATH.
 var usualPlaces = []string{
-	"/usr/lib/postgresql/*/bin/postgres", "/usr/pgsql-*/bin/postgres",
-	"/opt/homebrew/opt/postgresql*/bin/postgres", "/usr/local/opt/postgresql*/bin/postgres",
+	"/usr/lib/postgresql/*/bin", "/usr/pgsql-*/bin",
+	"/opt/homebrew/opt/postgresql*/bin", "/usr/local/opt/postgresql*/bin",
 }
 
 var majorInVersion = regexp.MustCompile(`\(PostgreSQL\) (\d+)`)
 
-// installed maps each usable major version to the folder of its programs.
-func installed() map[int]string {
+// Installed maps each usable major version of one of Postgres's programs to its folder.
+func Installed(name string) map[int]string {
 	var candidates []string
 	for _, pattern := range usualPlaces {
-		matches, _ := filepath.Glob(pattern)
+		matches, _ := filepath.Glob(filepath.Join(pattern, name))
 		candidates = append(candidates, matches...)
 	}
-	if onPath, err := exec.LookPath("postgres"); err == nil {
+	if onPath, err := exec.LookPath(name); err == nil {
 		candidates = append(candidates, onPath)
 	}
 	folders := map[int]string{}
@@ -47,7 +47,7 @@ func installed() map[int]string {
 
 // programsFor picks the programs that can open the cluster in dataPath, or the newest for a new one.
 func programsFor(dataPath string) (string, error) {
-	folders := installed()
+	folders := Installed("postgres")
 	if len(folders) == 0 {
 		return "", fmt.Errorf("no PostgreSQL %d or later was found. Install it, or set TTC_DATABASE_URL", oldestMajor)
 	}

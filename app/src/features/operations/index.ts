@@ -1,0 +1,1 @@
+export { ServerStatus } from './server-status';
