@@ -24,11 +24,11 @@ export const namedTopics = (topics: TopicSwitch[]) => topics.filter(({ topic }) 
 
 // One step at a time: the system's prompt ends with a return to the foreground, which starts another.
 let turn: Promise<unknown> = Promise.resolve();
-const inTurn = <Result>(step: () => Promise<Result>) => (turn = turn.then(step, step)) as Promise<Result>;
+const inTurn = <Result>(step: () => Promise<Result>) => (turn = turn.then(step, step));
 
 let account = store.get(accountAtom);
 store.sub(accountAtom, () => {
-  if (account) void inTurn(push.forget);
+  if (account) void inTurn(() => push.forget());
   account = store.get(accountAtom);
 });
 
