@@ -12,7 +12,12 @@ import (
 	"ttc/internal/app"
 )
 
+// version is set when the program is packaged.
+var version = "development"
+
 type commands struct {
+	Version kong.VersionFlag `env:"-" help:"Print the version."`
+
 	Serve   serveCommand   `cmd:"" help:"Run the server."`
 	OpenAPI openAPICommand `cmd:"" name:"openapi" help:"Print the OpenAPI document."`
 
@@ -22,9 +27,13 @@ type commands struct {
 }
 
 func main() {
-	command := kong.Parse(&commands{}, kong.Name("ttc"), kong.DefaultEnvars("TTC"),
+	command := kong.Parse(&commands{}, kong.Name("ttc"), kong.DefaultEnvars("TTC"), kong.Vars{"version": version},
 		kong.Description("The server of Team Training Community."))
-	if err := command.Run(); err != nil {
+	err := checkVariables(command.Model, os.Environ())
+	if err == nil {
+		err = command.Run()
+	}
+	if err != nil {
 		fmt.Fprintln(os.Stderr, "ttc:", err)
 		os.Exit(1)
 	}

@@ -5,14 +5,10 @@ import (
 	"fmt"
 	"io/fs"
 	"log/slog"
-	"net"
-	"net/http"
 	"os"
 	"os/signal"
 	"runtime/debug"
-	"sync"
 	"syscall"
-	"time"
 
 	"ttc/internal/app"
 	"ttc/internal/demo"
@@ -21,17 +17,13 @@ import (
 	"ttc/internal/platform/webapp"
 )
 
-const shutdownGrace = 10 * time.Second
-
 type serveCommand struct {
-	Port      uint16     `default:"8080" help:"The port to listen on; 0 takes any free one."`
-	Host      string     `default:"127.0.0.1" help:"The address to listen on."`
-	PublicURL string     `placeholder:"URL" help:"The address that people use. Default: http://localhost:PORT."`
-	Web       string     `placeholder:"DIR" help:"The browser build, to serve at /app/."`
-	LogLevel  slog.Level `default:"info" help:"debug (each request), info, warn or error."`
-
-	Storage storageFlags `embed:""`
-	Options app.Options  `embed:""`
+	Address  addressFlags `embed:""`
+	Storage  storageFlags `embed:""`
+	Metrics  metricsFlags `embed:""`
+	Web      string       `placeholder:"DIR" help:"A browser build to serve at /app/, instead of the one inside this program."`
+	LogLevel slog.Level   `default:"info" help:"debug (each request), info, warn or error."`
+	Options  app.Options  `embed:""`
 }
 
 func (c *serveCommand) Run() error {
@@ -48,17 +40,16 @@ func (c *serveCommand) Run() error {
 }
 
 func (c *serveCommand) run(ctx context.Context) error {
-	if err := c.checkAddress(); err != nil {
+	if err := c.Address.check(); err != nil {
 		return err
 	}
-	// The port and the build come first: they fail fastest, and root may be needed to open them.
-	listener, err := c.listen()
+	// The ports and the build come first: they fail fastest, and root may be needed to open them.
+	ports, err := c.openPorts()
 	if err != nil {
 		return err
 	}
-	defer listener.Close()
 	config := app.Config{
-		Clock: clock.System{}, PublicURL: c.origin(listener), Options: c.Options,
+		Clock: clock.System{}, PublicURL: c.Address.origin(ports.public), Proxies: c.Address.Proxy, Options: c.Options,
 		Log: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: c.LogLevel})),
 	}
 	if config.Web, err = c.openWeb(); err != nil {
@@ -79,12 +70,12 @@ func (c *serveCommand) run(ctx context.Context) error {
 	if err := announce(ctx, server, dir); err != nil {
 		return err
 	}
-	return serve(ctx, server, listener)
+	return c.serve(ctx, server, ports, dir.Path)
 }
 
 func (c *serveCommand) openWeb() (fs.FS, error) {
 	if c.Web == "" {
-		return nil, nil
+		return webapp.Packaged()
 	}
 	root, err := os.OpenRoot(c.Web)
 	if err == nil {
@@ -109,28 +100,4 @@ func announce(ctx context.Context, server *app.App, dir *datadir.Dir) error {
 	}
 	fmt.Println("Ready:", home)
 	return nil
-}
-
-func serve(ctx context.Context, server *app.App, listener net.Listener) error {
-	ctx, stop := context.WithCancel(ctx)
-	// Uploads and downloads move these deadlines for themselves.
-	web := &http.Server{
-		Handler: server.Handler, ErrorLog: slog.NewLogLogger(server.Log.Handler(), slog.LevelWarn),
-		ReadHeaderTimeout: 10 * time.Second, ReadTimeout: 30 * time.Second, WriteTimeout: 30 * time.Second,
-		IdleTimeout: 2 * time.Minute, MaxHeaderBytes: 32 << 10,
-	}
-	var background sync.WaitGroup
-	background.Go(func() { server.Run(ctx) })
-	background.Go(func() {
-		<-ctx.Done()
-		grace, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownGrace)
-		defer cancel()
-		if web.Shutdown(grace) != nil {
-			_ = web.Close()
-		}
-	})
-	err := web.Serve(listener)
-	stop()
-	background.Wait()
-	return err
 }

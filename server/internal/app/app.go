@@ -2,6 +2,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"io/fs"
@@ -39,9 +40,9 @@ import (
 	"ttc/internal/platform/blob"
 	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
-	"ttc/internal/platform/fault"
 	"ttc/internal/platform/keys"
 	"ttc/internal/platform/live"
+	"ttc/internal/platform/metrics"
 	"ttc/internal/platform/throttle"
 	"ttc/internal/platform/webapp"
 )
@@ -49,7 +50,6 @@ import (
 const (
 	sweepInterval       = time.Minute
 	socketCheckInterval = 3 * time.Second
-	healthTimeout       = 3 * time.Second
 )
 
 // Config is what the app needs from outside.
@@ -60,6 +60,7 @@ type Config struct {
 	Secret keys.Key
 	// PublicURL is the origin that people use, without a final slash.
 	PublicURL string
+	Proxies   []api.Network
 	// Web is the browser build, or nil to serve the API alone.
 	Web     fs.FS
 	Log     *slog.Logger
@@ -81,6 +82,7 @@ type App struct {
 	OpenAPI *huma.OpenAPI
 	Chores  *chore.List
 	Live    *live.Hub
+	Metrics *metrics.Set
 
 	Settings      *settings.Service
 	Media         *media.Service
@@ -105,6 +107,8 @@ type App struct {
 // New wires the app. It touches neither database nor disk, so an empty Config is enough for the OpenAPI document.
 func New(c Config) *App {
 	a := &App{Config: c, Chores: &chore.List{}, Live: live.New(c.Pool, c.Log)}
+	a.Metrics = metrics.New(c.Pool, a.Live.CountSockets)
+	a.Log = a.Metrics.Watch(cmp.Or(c.Log, slog.Default()))
 	a.Settings = settings.New(c.Pool)
 	a.Media = media.New(c.Pool, c.Clock, c.Files, c.Secret, c.PublicURL)
 	a.Notifications = notification.New(c.Pool, c.Clock, a.Live)
@@ -153,7 +157,7 @@ func New(c Config) *App {
 	})
 	a.Chores.Add("ended sockets", socketCheckInterval, func(ctx context.Context) error { return a.Live.CloseEnded(ctx, a.Auth.FindEnded) })
 
-	mux := api.NewMux(c.Log, strings.HasPrefix(c.PublicURL, "https:"))
+	mux := api.NewMux(api.Front{Log: a.Log, Metrics: a.Metrics, IsHTTPS: strings.HasPrefix(c.PublicURL, "https:"), Proxies: c.Proxies})
 	mux.Use(api.RequireVersion(c.Phone.MinAppVersion))
 	router := api.NewRouter(mux, a.Auth.Authenticate)
 	for _, feature := range []interface{ Register(*api.Router) }{
@@ -174,6 +178,7 @@ func New(c Config) *App {
 	a.addAdministration(router)
 	a.addBackups(router)
 	a.addPages(mux)
+	a.addHealth(mux)
 
 	a.Handler, a.OpenAPI = mux, router.OpenAPI()
 	return a
@@ -186,16 +191,6 @@ func (a *App) addPages(mux chi.Router) {
 	if a.Web != nil {
 		mux.Method(http.MethodGet, webapp.Prefix+"*", webapp.Handler(a.Web, a.PublicURL))
 	}
-	mux.Get("/healthz", func(w http.ResponseWriter, r *http.Request) {
-		ctx, cancel := context.WithTimeout(r.Context(), healthTimeout)
-		defer cancel()
-		if a.Pool.Ping(ctx) != nil {
-			api.WriteError(w, r, fault.Unavailable)
-			return
-		}
-		w.Header().Set("Cache-Control", "no-store")
-		_, _ = w.Write([]byte("ok\n"))
-	})
 }
 
 // Run does the background work until ctx ends. Several instances may run it at once.

@@ -53,6 +53,7 @@ func TestAFailureShowsNoInternalMessageAndSignsNobodyOut(t *testing.T) {
 	owner.Get("/healthz").OK()
 	env.Pool.Close()
 	owner.Get("/healthz").Fails(503, "unavailable")
+	owner.Get("/livez").OK()
 }
 
 func TestLinksIgnoreTheHostHeader(t *testing.T) {
@@ -83,7 +84,7 @@ func TestBrowserBuildIsServedCompressedAndCached(t *testing.T) {
 }
 
 func TestAnOperationMustDeclareItsAccess(t *testing.T) {
-	router := api.NewRouter(api.NewMux(slog.Default(), false), nil)
+	router := api.NewRouter(api.NewMux(api.Front{}), nil)
 	assert.PanicsWithValue(t, "operation forgetful declares no access level", func() {
 		api.HandleEmpty(router, api.Op{ID: "forgetful", Route: "GET /x"}, func(context.Context, api.Caller, *api.None) error { return nil })
 	})

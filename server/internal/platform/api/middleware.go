@@ -17,12 +17,22 @@ import (
 	"github.com/klauspost/compress/gzhttp"
 
 	"ttc/internal/platform/fault"
+	"ttc/internal/platform/metrics"
 )
 
+// Front is how the server meets its visitors.
+type Front struct {
+	Log     *slog.Logger
+	Metrics *metrics.Set
+	IsHTTPS bool
+	Proxies []Network
+}
+
 // NewMux makes a router with what every request needs: a log line, recovery and security headers.
-func NewMux(log *slog.Logger, https bool) *chi.Mux {
+func NewMux(front Front) *chi.Mux {
 	mux := chi.NewRouter()
-	mux.Use(middleware.ClientIPFromRemoteAddr, logRequests(log), recoverPanics, securityHeaders(https),
+	mux.Use(findAddress(front.Proxies)...)
+	mux.Use(recordRequests(front.Log, front.Metrics), recoverPanics, securityHeaders(front.IsHTTPS),
 		refuseUnstorableURLs, compressJSON, middleware.GetHead)
 	notFound := func(w http.ResponseWriter, r *http.Request) { WriteError(w, r, fault.NotFound) }
 	mux.NotFound(notFound)
@@ -38,8 +48,8 @@ func noteFailure(ctx context.Context, err error) {
 	}
 }
 
-// logRequests logs the route's pattern and never the URL, which can hold a code or a signature.
-func logRequests(log *slog.Logger) func(http.Handler) http.Handler {
+// recordRequests logs the route's pattern and never the URL, which can hold a code or a signature.
+func recordRequests(log *slog.Logger, counts *metrics.Set) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			started := time.Now()
@@ -48,12 +58,14 @@ func logRequests(log *slog.Logger) func(http.Handler) http.Handler {
 			recorder := middleware.NewWrapResponseWriter(w, r.ProtoMajor)
 			next.ServeHTTP(recorder, r.WithContext(ctx))
 
+			route, took := chi.RouteContext(ctx).RoutePattern(), time.Since(started)
+			counts.CountRequest(r.Method, route, recorder.Status(), took)
 			level := slog.LevelDebug
 			attrs := []slog.Attr{
 				slog.String("method", r.Method),
-				slog.String("route", chi.RouteContext(ctx).RoutePattern()),
+				slog.String("route", route),
 				slog.Int("status", recorder.Status()),
-				slog.Float64("ms", float64(time.Since(started).Microseconds())/1000),
+				slog.Float64("ms", float64(took.Microseconds())/1000),
 			}
 			if failure != nil && ctx.Err() == nil {
 				level, attrs = slog.LevelError, append(attrs, slog.String("error", failure.Error()))

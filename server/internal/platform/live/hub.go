@@ -152,3 +152,10 @@ func (h *Hub) IsListening() bool {
 	defer h.lock.RUnlock()
 	return h.isListening
 }
+
+// CountSockets tells how many sockets are open.
+func (h *Hub) CountSockets() int {
+	h.lock.RLock()
+	defer h.lock.RUnlock()
+	return len(h.sockets)
+}
