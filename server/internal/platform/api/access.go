@@ -20,6 +20,17 @@ const (
 	Owner     Access = "owner"
 )
 
+// maxBodyBytes is how much JSON a request may make the server hold. It is least for those whom nobody has approved.
+func (a Access) maxBodyBytes() int64 {
+	switch a {
+	case Staff, Owner:
+		return 512 << 10
+	case Member:
+		return 128 << 10
+	}
+	return 16 << 10
+}
+
 // Status is where a person stands with the team.
 type Status string
 

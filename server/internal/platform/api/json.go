@@ -1,6 +1,7 @@
 package api
 
 import (
+	"bytes"
 	"errors"
 	"io"
 	"net/http"
@@ -17,7 +18,16 @@ import (
 // nulMessage carries a field's name through huma, which keeps only an error's text.
 const nulMessage = "NUL in "
 
-var errNUL = errors.New("NUL")
+// Decoded, a value takes up to fifty times its text. The largest real request, a full quiz, has about 2,000 tokens.
+const (
+	maxTokens = 10_000
+	maxDepth  = 16
+)
+
+var (
+	errNUL          = errors.New("NUL")
+	errTooIntricate = errors.New("too many or too deeply nested values")
+)
 
 // jsonFormat tidies every string as it is read, so that limits count what is stored and no field can be forgotten.
 var jsonFormat = huma.Format{
@@ -31,6 +41,9 @@ var jsonFormat = huma.Format{
 	},
 	Unmarshal: func(data []byte, into any) error {
 		if _, forValidation := into.(*any); forValidation {
+			if isTooIntricate(data) {
+				return errTooIntricate
+			}
 			return json.Unmarshal(data, into, tidyStrings)
 		}
 		err := json.Unmarshal(data, into, tidyStringsWithoutNUL)
@@ -53,6 +66,16 @@ var (
 		return nil
 	}))
 )
+
+func isTooIntricate(data []byte) bool {
+	decoder := jsontext.NewDecoder(bytes.NewBuffer(data))
+	for tokens := 0; tokens < maxTokens && decoder.StackDepth() <= maxDepth; tokens++ {
+		if _, err := decoder.ReadToken(); err != nil {
+			return false
+		}
+	}
+	return true
+}
 
 func readString(decoder *jsontext.Decoder, into *string) error {
 	if decoder.PeekKind() != '"' {

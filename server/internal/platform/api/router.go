@@ -18,7 +18,6 @@ import (
 )
 
 const (
-	maxBodyBytes    = 512 << 10
 	bodyReadTimeout = 10 * time.Second
 	requestTimeout  = 20 * time.Second
 )
@@ -118,7 +117,7 @@ func (r *Router) describe(op Op) huma.Operation {
 	method, path, _ := strings.Cut(op.Route, " ")
 	described := huma.Operation{
 		OperationID: op.ID, Method: method, Path: path, Summary: op.Summary,
-		MaxBodyBytes: maxBodyBytes, BodyReadTimeout: bodyReadTimeout,
+		MaxBodyBytes: op.Access.maxBodyBytes(), BodyReadTimeout: bodyReadTimeout,
 		Extensions:  map[string]any{"x-access": op.Access},
 		Middlewares: huma.Middlewares{r.guard(op)},
 	}
