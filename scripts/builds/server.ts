@@ -2,7 +2,13 @@ import { serverBinary, serverDir } from '../lib/paths.ts';
 import { probe, run } from '../lib/run.ts';
 import { unlessCurrent, type Inputs } from '../lib/step.ts';
 
-export const serverSources: Inputs = { files: ['server/**'], except: ['**/*_test.go', '**/testdata', 'server/tools'] };
+/** Go embeds only what lies below a package's folder. */
+export const embeddedWebDir = 'server/internal/platform/webapp/build';
+
+export const serverSources: Inputs = {
+  files: ['server/**'],
+  except: ['**/*_test.go', '**/testdata', 'server/tools', embeddedWebDir],
+};
 
 export const buildServer = () =>
   unlessCurrent(

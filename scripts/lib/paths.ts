@@ -7,6 +7,7 @@ export const appDir = fromRoot('app');
 export const serverDir = fromRoot('server');
 export const toolsDir = fromRoot('.tools');
 export const serverBinary = fromRoot('build/ttc');
+export const packagedProgram = fromRoot('build/package/ttc');
 export const webDir = fromRoot('build/web');
 
 /** npm runs scripts from the project's root, but people mean paths from where they typed. */
