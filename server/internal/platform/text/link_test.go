@@ -29,3 +29,14 @@ func TestALinkIsHTTPSWithAHostAndNoCredentials(t *testing.T) {
 		assert.EqualError(t, err, "invalid url:bad_link", typed)
 	}
 }
+
+func FuzzAnAcceptedLinkIsHTTPSWithAHostAndNoCredentials(f *testing.F) {
+	for _, typed := range []string{"Https://meet.example/a?b=@c#d", "https://a@b.example", `https://a.example\@b.example`, "https:///a", "https://[::1]:443"} {
+		f.Add(typed)
+	}
+	f.Fuzz(func(t *testing.T, typed string) {
+		if link, err := text.Link(typed, "url"); err == nil {
+			assert.Regexp(t, `^https://[^/?#@\\\s]+([/?#][^\\\s]*)?$`, link)
+		}
+	})
+}
