@@ -37,8 +37,11 @@ const guardedEntries = () => [...keychain.entries.values()].map(({ isGuarded }) 
 const privateRequests = () => network.requests.filter((path) => !['/team', '/healthz'].includes(path));
 const seeDraft = () => waitFor(() => expect(screen.getByLabelText('About me')).toHaveDisplayValue(draft));
 
-const screensGone = () =>
-  waitFor(() => expect(JSON.stringify(screen.toJSON())).not.toMatch(/RNSScreen|about the order|Half a thought/));
+async function screensGone() {
+  await see('The app is locked');
+  expect(screen.getByRole('heading')).toHaveTextContent('The app is locked');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Unlock', busy: false })).toBeEnabled());
+}
 
 async function openSettings() {
   const person = await member();
@@ -153,7 +156,7 @@ test('it locks after 5 minutes away, shows and fetches nothing, and comes back t
   await press('Unlock');
   await seeDraft();
   await act(() => router.back());
-  await see(/^Hello, /);
+  expect(await screen.findByRole('heading', { name: 'Tasks' })).toBeOnTheScreen();
 });
 
 test('a tab is still in front after unlocking', async () => {
@@ -166,6 +169,19 @@ test('a tab is still in front after unlocking', async () => {
   keychain.owner = 'confirms';
   await press('Unlock');
   await see('No conversations yet.');
+});
+
+test('an open sheet hides behind the lock, and comes back with what was typed', async () => {
+  await phoneWithLock();
+  await press('Add task');
+  await type('What needs doing?', 'Order samples');
+  keychain.owner = 'cancels';
+  await leaveFor(6);
+  await screensGone();
+  expect(screen.queryByLabelText('What needs doing?', { includeHiddenElements: true })).toBeNull();
+  keychain.owner = 'confirms';
+  await press('Unlock');
+  expect(await screen.findByDisplayValue('Order samples')).toBeOnTheScreen();
 });
 
 test('a question left open cannot be answered through the lock', async () => {
@@ -207,7 +223,9 @@ test.each([
   await lock();
   await screensGone();
   await act(async () => arrive());
+  await screensGone();
   expect(network.requests).not.toContain('/goals');
+  expect(keychain.prompts).toBe(1);
   keychain.owner = 'confirms';
   await press('Unlock');
   await see('Ten new clients');

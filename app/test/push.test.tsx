@@ -11,10 +11,23 @@ import { targetOf } from '@/features/notification';
 import { pathOfLink } from '@/features/shell/incoming-links';
 import { phone } from '@/platform/testing/notifications';
 
-import * as app from './support/phone';
+import {
+  agree,
+  go,
+  launch,
+  leaveFor,
+  network,
+  press,
+  routes,
+  screen,
+  see,
+  setAirplaneMode,
+  signIn,
+  tick,
+  type,
+  waitFor,
+} from './support/phone';
 import { conversation, member, password, theOwner } from './support/team';
-
-const { agree, go, launch, leaveFor, network, press, screen, see, tick, type, waitFor } = app;
 
 Constants.expoConfig.extra = { eas: { projectId: 'a-project' } };
 
@@ -68,14 +81,14 @@ test('an invited recruit is offered push while waiting, and the tap on the appro
   await owner.call('approveMember', { id });
   expect((await nextPush()).body).toBe('Welcome! You’ve been approved.');
   phone.tap(phone.tray[0]);
-  await render(<ExpoRoot context={app.routes} location="/" />);
+  await render(<ExpoRoot context={routes} location="/" />);
   expect(await screen.findByRole('heading', { name: 'Courses' })).toBeOnTheScreen();
   await waitFor(async () => expect((await call('listNotifications', {})).items).toMatchObject([{ read: true }]));
 });
 
 test('messages replace each other, show their text on request, open their thread and end with the sign-in', async () => {
   const [reader, sender] = [await member(), await member()];
-  await app.signIn(reader);
+  await signIn(reader);
   await launch('/');
   await registered(false);
   expect(phone.prompts).toBe(0);
@@ -101,13 +114,13 @@ test('messages replace each other, show their text on request, open their thread
   await phone.receive(second);
   expect(phone.tray).toHaveLength(1);
 
-  app.setAirplaneMode(true);
+  setAirplaneMode(true);
   await act(signOut);
   await waitFor(() => expect([phone.tray, phone.isRegistered]).toEqual([[], false]));
 });
 
 test('Settings leads back from a refusal, and from a failed registration', async () => {
-  await app.signIn(await member());
+  await signIn(await member());
   await launch('/');
   await registered(false);
   await go('/settings');

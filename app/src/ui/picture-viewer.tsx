@@ -7,6 +7,7 @@ import { directionProps } from '@/platform/locale';
 import { CachedImage } from '@/platform/picture';
 
 import { IconButton } from './button';
+import { useIsCovered } from './cover';
 import { Text } from './text';
 import { useUiLocale } from './theme';
 import { ToastHost } from './toast';
@@ -24,7 +25,7 @@ interface PictureViewerProps {
 export function PictureViewer({ url, label, onClose, actions }: PictureViewerProps) {
   const { isRtl, words } = useUiLocale();
   const insets = useSafeAreaInsets();
-  if (!url) return null;
+  if (useIsCovered() || !url) return null;
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <View

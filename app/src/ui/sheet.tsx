@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { directionProps } from '@/platform/locale';
 
 import { IconButton } from './button';
+import { useIsCovered } from './cover';
 import { Text } from './text';
 import { cx, useIsWide, useUiLocale } from './theme';
 import { ToastHost } from './toast';
@@ -24,13 +25,14 @@ export function Sheet({ title, isOpen, onClose, onGone, children }: SheetProps) 
   const { isRtl, words } = useUiLocale();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={isOpen}
+      visible={isOpen && !isCovered}
       onRequestClose={onClose}
       onDismiss={onGone}
     >

@@ -5,6 +5,7 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { call } from '@/core/api';
 import { catchUp, watchChannel } from '@/core/live';
 import { useRead } from '@/core/queries';
+import { useIsCovered } from '@/ui/cover';
 
 import { type History, withNewest, withOlder } from './history';
 
@@ -41,7 +42,8 @@ const subscribeToForeground = (listener: () => void) => focusManager.subscribe(l
 /** Marks messages read up to a position, but only while the thread is in front of the reader. */
 export function useReadMarks(id: string, upTo: number | undefined, retryKey: unknown) {
   const isInFront = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused());
-  const isInView = useIsFocused() && isInFront;
+  const isCovered = useIsCovered();
+  const isInView = useIsFocused() && isInFront && !isCovered;
   useEffect(() => {
     if (!isInView || !upTo) return;
     call('readMessages', { id, body: { upTo } }).then(

@@ -5,12 +5,14 @@ import { call } from '@/core/api';
 import { refreshScreen } from '@/core/queries';
 import { targetOf } from '@/features/notification';
 import { push } from '@/platform/push';
+import { useIsCovered } from '@/ui/cover';
 
 import { offerPush } from './registration';
 
-/** Ties pushes to screens. It is mounted with the members' screens, so a tap waits for the start-up and the lock. */
+/** Ties pushes to screens. A tap waits for the start-up and the lock. */
 export function PushRouting() {
   const path = usePathname();
+  const isCovered = useIsCovered();
 
   const open = useEffectEvent((data: Record<string, unknown>) => {
     const target = targetOf(data) ?? '/notifications';
@@ -19,7 +21,7 @@ export function PushRouting() {
     if (typeof data.id === 'string')
       void call('readNotification', { id: data.id }).then(refreshScreen, () => undefined);
   });
-  useEffect(() => push.watchTaps((data) => open(data)), []);
+  useEffect(() => (isCovered ? undefined : push.watchTaps((data) => open(data))), [isCovered]);
 
   useEffect(() => {
     if (path === '/messages' || path === '/notifications') void offerPush('messages');
