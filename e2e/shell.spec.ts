@@ -28,7 +28,7 @@ test('tabs and Back move between screens without loading the page again', async 
   let loads = 0;
   page.on('load', () => loads++);
   await page.getByRole('link', { name: 'Courses' }).click();
-  await page.getByRole('link', { name: 'Menu' }).click();
+  await link(page, /^Menu/).click();
   await page.getByRole('button', { name: 'Levels' }).click();
   await expect(page).toHaveURL(/\/staff\/levels$/);
   await page.getByRole('button', { name: 'Back' }).click();

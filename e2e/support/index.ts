@@ -2,7 +2,7 @@ export { expect } from '@playwright/test';
 export { Api, PASSWORD } from '../../scripts/lib/api.ts';
 export { samplePhoto, sampleVideo } from '../../scripts/lib/sample-files.ts';
 export { signInByCookie, test } from './fixtures.ts';
-export { button, field, open, shown } from './pages.ts';
+export { button, field, link, open, shown } from './pages.ts';
 export { quizOf, Team, type Person } from './team.ts';
 
 export const LAPTOP = { width: 1280, height: 800 };

@@ -1,16 +1,17 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { signInByCookie } from './fixtures.ts';
 import type { Person } from './team.ts';
 
-// Screens further down the stack stay in the page, so each locator keeps to what is visible.
+// Other tabs, and screens further down the stack, stay in the page. Each locator keeps to what is in front.
+const inFront = (found: Locator) => found.filter({ visible: true }).and(found.page().locator(':not([inert] *)'));
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+export const button = (page: Page, name: string | RegExp) => inFront(page.getByRole('button', { name, exact: true }));
 
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true }).filter({ visible: true });
+export const link = (page: Page, name: string | RegExp) => inFront(page.getByRole('link', { name, exact: true }));
 
-export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+export const field = (page: Page, name: string) => inFront(page.getByRole('textbox', { name, exact: true }));
+
+export const shown = (page: Page, text: string | RegExp) => inFront(page.getByText(text));
 
 /** Signs in and opens a path of the app, such as `/courses`. */
 export async function open(page: Page, person: Person, path: string) {
