@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, LAPTOP, signInByCookie, test } from './support/index.ts';
+import { expect, LAPTOP, link, signInByCookie, test } from './support/index.ts';
 
 const phone = { width: 320, height: 640 };
 
