@@ -5,6 +5,7 @@ import { expoExport } from '../builds/expo.ts';
 import { checkGenerated } from '../builds/generated.ts';
 import { buildServer } from '../builds/server.ts';
 import { buildWeb } from '../builds/web.ts';
+import { drillNeeds, runDrills } from '../drills/run.ts';
 import { appDir, fromRoot, root, serverDir } from '../lib/paths.ts';
 import { startPushStandIn } from '../lib/push-stand-in.ts';
 import { Failure, run } from '../lib/run.ts';
@@ -80,6 +81,11 @@ export const parts: Record<string, Part> = {
     needs: ['race', 'postgres', 'ffmpeg'],
     check: (args) =>
       show('go', ['test', '-race', ...(args.length > 0 ? args : ['./...'])], serverDir, { CGO_ENABLED: '1' }),
+  },
+  drills: {
+    about: 'crashes, a full disk, a restore, an upgrade and two instances, in short',
+    needs: drillNeeds,
+    check: (names) => runDrills('short', names),
   },
   app: {
     about: "Jest, under Expo's iOS and Android presets",

@@ -12,7 +12,7 @@ export function useProjectEnvironment() {
     path.dirname(process.execPath),
     fromRoot('node_modules/.bin'),
     path.join(toolsDir, 'bin'),
-    ...['go', 'golangci-lint'].map((tool) => path.join(toolsDir, tool, 'bin')),
+    ...['go', 'golangci-lint', 'seaweedfs'].map((tool) => path.join(toolsDir, tool, 'bin')),
     process.env.PATH,
     ...['postgresql', 'ffmpeg'].map((tool) => path.join(serverToolsDir, tool, 'bin')),
   ].join(path.delimiter);

@@ -1,7 +1,8 @@
+import { which } from '../lib/run.ts';
 import { installGo, installGolangciLint, installSqlc } from './go.ts';
 import { installPrograms } from './install.ts';
 import { installPackages } from './packages.ts';
-import { anyGo, cCompiler, chromium, ffmpeg, notoFonts, postgres, type Program } from './programs.ts';
+import { anyGo, cCompiler, chromium, ffmpeg, notoFonts, postgres, seaweedfs, type Program } from './programs.ts';
 
 const programsFor = {
   go: [anyGo],
@@ -10,6 +11,8 @@ const programsFor = {
   race: [anyGo, cCompiler],
   postgres: [postgres],
   ffmpeg: [ffmpeg],
+  // Linux distributions have no package of it. Without micromamba, its drill says that it is skipped.
+  seaweedfs: which('micromamba', 'brew') ? [seaweedfs] : [],
   browser: [chromium, notoFonts],
 } satisfies Record<string, Program[]>;
 

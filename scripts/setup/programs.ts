@@ -57,6 +57,13 @@ export const ffmpeg: Program = {
   conda: { spec: 'ffmpeg', folder: path.join(serverToolsDir, 'ffmpeg') },
 };
 
+export const seaweedfs: Program = {
+  name: 'SeaweedFS',
+  isPresent: () => which('weed') !== undefined,
+  packages: { brew: ['seaweedfs'] },
+  conda: { spec: 'seaweedfs=4.18', folder: path.join(toolsDir, 'seaweedfs') },
+};
+
 /** Any version will do, since it can fetch the one that the server needs. */
 export const anyGo: Program = {
   name: 'Go',

@@ -28,6 +28,10 @@ func (f storageFlags) open(ctx context.Context, config *app.Config) (dir *datadi
 	if err := db.Upgrade(ctx, config.Pool, migrations.Files, func() error { return s.prepareUpgrade(ctx) }); err != nil {
 		return nil, s.close, err
 	}
+	// An ordinary start writes nothing, since the disk may be full.
+	if err := s.checkPairing(ctx); err == nil || (!errors.Is(err, pairing.ErrUnpaired) && !f.Adopt) {
+		return s.dir, s.close, err
+	}
 	if err := pairing.Pair(ctx, config.Pool, config.Secret, config.Files, f.Adopt); err != nil {
 		return nil, s.close, s.explainPairing(err)
 	}

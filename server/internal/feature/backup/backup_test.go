@@ -220,6 +220,19 @@ func TestAFileErasedUnderASnapshotMakesItStartAgain(t *testing.T) {
 	assert.Equal(t, 2, result.Files)
 }
 
+func TestABackupStopsWhenItLosesItsTurn(t *testing.T) {
+	w := newWorld(t)
+	w.postPicture(w.Owner())
+	w.files.before = func(string) error {
+		w.Exec(`SELECT pg_terminate_backend(pid, 5000), pg_sleep(0.5) FROM pg_locks JOIN pg_database d ON d.oid = database
+			WHERE locktype = 'advisory' AND datname = current_database()`)
+		return nil
+	}
+	_, err := w.Backup.Take(t.Context(), backup.Order{Occasion: vault.Manual})
+	require.ErrorIs(t, err, context.Canceled)
+	assert.Empty(t, w.snapshots())
+}
+
 func TestDamagedCopiesAreReplacedAndLostFilesReported(t *testing.T) {
 	w := newWorld(t)
 	w.postPicture(w.Owner())

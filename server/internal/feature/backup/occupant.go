@@ -44,7 +44,7 @@ func (s *Service) Inspect(ctx context.Context) (found Occupant, err error) {
 	if found.IsTeam, err = s.queries.HasTeam(ctx); err != nil {
 		return found, err
 	}
-	if found.files, err = s.queries.ListFiles(ctx); err != nil {
+	if found.files, err = s.queries.ListPossibleFiles(ctx); err != nil {
 		return found, err
 	}
 	found.marks, err = s.deps.Accounts.Marks(ctx)

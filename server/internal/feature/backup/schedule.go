@@ -22,7 +22,7 @@ const (
 
 // Take makes a backup now, or once the one under way has ended.
 func (s *Service) Take(ctx context.Context, order Order) (result Result, err error) {
-	err = db.Alone(ctx, s.deps.Pool, turnName, func() error {
+	err = db.Alone(ctx, s.deps.Pool, turnName, func(ctx context.Context) error {
 		if order.Occasion == vault.Manual {
 			result, err = s.takeAndRecord(ctx, order)
 		} else {
@@ -44,7 +44,7 @@ func (s *Service) takeIfDue(ctx context.Context) error {
 		return err
 	}
 	defer debug.FreeOSMemory() // the list of files is the largest thing that the server ever holds
-	return db.Alone(ctx, s.deps.Pool, turnName, func() error {
+	return db.Alone(ctx, s.deps.Pool, turnName, func(ctx context.Context) error {
 		occasion, err := s.due(ctx) // another instance may have just taken it
 		if occasion != "" {
 			_, err = s.takeAndRecord(ctx, Order{Occasion: occasion})

@@ -50,7 +50,7 @@ func (s *Service) take(ctx context.Context, order Order) (Result, error) {
 		err = addMissingMarks(ctx, files.vault, marks)
 	}
 	if err != nil {
-		return Result{}, fmt.Errorf("%w, %s: %w", errPlace, place.Name, err)
+		return Result{}, fmt.Errorf("%w, %s (--backup-to): %w", errPlace, place.Name, err)
 	}
 	// The bulk is copied first, since a transaction that stayed open for hours would slow the database.
 	if _, _, err := files.copyListed(ctx, s.queries); err != nil {

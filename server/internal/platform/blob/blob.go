@@ -30,6 +30,14 @@ type Place interface {
 	List(ctx context.Context, folder string) ([]string, error)
 }
 
+// Urgently lets a few bytes that must not be refused use a disk's reserve.
+func Urgently(store Store) Store {
+	if disk, isDisk := store.(Disk); isDisk {
+		return Disk{Dir: disk.Dir}
+	}
+	return store
+}
+
 // explainFull also covers a disk that another program filled since the last look at it.
 func explainFull(err error) error {
 	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) {

@@ -104,7 +104,7 @@ func IsUnavailable(err error) bool {
 		return class == "08" || class == "40" || class == "53" || class == "57"
 	}
 	_, isNetwork := errors.AsType[*net.OpError](err)
-	return isNetwork || errors.Is(err, io.ErrUnexpectedEOF)
+	return isNetwork || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }
 
 // Convert turns rows into a list that is never nil, which JSON would write as null.

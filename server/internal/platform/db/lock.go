@@ -2,6 +2,7 @@ package db
 
 import (
 	"context"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -11,7 +12,7 @@ import (
 const lockPollInterval = 200 * time.Millisecond
 
 // Alone runs long work that all instances take turns at. Its lock has a connection of its own, and ends with it.
-func Alone(ctx context.Context, pool *pgxpool.Pool, name string, work func() error) error {
+func Alone(ctx context.Context, pool *pgxpool.Pool, name string, work func(context.Context) error) error {
 	conn, err := pgx.ConnectConfig(ctx, pool.Config().ConnConfig)
 	if err != nil {
 		return err
@@ -27,8 +28,21 @@ func Alone(ctx context.Context, pool *pgxpool.Pool, name string, work func() err
 		if err := conn.QueryRow(ctx, "SELECT pg_try_advisory_lock(hashtext($1))", name).Scan(&isMine); err != nil {
 			return err
 		} else if isMine {
-			return work()
+			return whileConnected(ctx, conn, work)
 		}
 		time.Sleep(lockPollInterval)
 	}
+}
+
+// whileConnected stops work when a restart of Postgres has freed the lock for someone else.
+func whileConnected(ctx context.Context, conn *pgx.Conn, work func(context.Context) error) error {
+	ctx, stop := context.WithCancel(ctx)
+	var watching sync.WaitGroup
+	watching.Go(func() {
+		_, _ = conn.WaitForNotification(ctx) // none comes
+		stop()
+	})
+	defer watching.Wait()
+	defer stop()
+	return work(ctx)
 }

@@ -47,7 +47,7 @@ func Migrate(ctx context.Context, pool *pgxpool.Pool, migrations fs.FS) error {
 
 // Upgrade is Migrate with a step that comes before any change to existing data. Instances can start together.
 func Upgrade(ctx context.Context, pool *pgxpool.Pool, migrations fs.FS, before func() error) error {
-	return Alone(ctx, pool, "migration", func() error {
+	return Alone(ctx, pool, "migration", func(ctx context.Context) error {
 		version, err := SchemaVersion(ctx, pool)
 		switch latest := LatestVersion(migrations); {
 		case err != nil:

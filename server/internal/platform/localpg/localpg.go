@@ -39,6 +39,7 @@ var initOptions = []string{
 type Cluster struct {
 	dir, programs, socketDir string
 	settings                 []string
+	log                      *slog.Logger
 	// alive is a lock that every Postgres process inherits: while it is held, some of them still run.
 	alive   *os.File
 	stop    context.CancelFunc
@@ -47,20 +48,20 @@ type Cluster struct {
 
 // Start runs the cluster in dir, creating it at first, and restarts it if it dies. Settings look like "fsync=off".
 func Start(ctx context.Context, dir string, log *slog.Logger, settings ...string) (*Cluster, error) {
-	c := &Cluster{dir: dir, settings: settings, stopped: make(chan struct{})}
+	c := &Cluster{dir: dir, settings: settings, log: log, stopped: make(chan struct{})}
 	if err := c.prepare(ctx); err != nil {
 		c.release()
 		return nil, err
 	}
 	running, stop := context.WithCancel(context.WithoutCancel(ctx))
 	c.stop = stop
-	exited, err := c.launch(ctx, running)
+	exited, err := c.launchWithRoom(ctx, running)
 	if err != nil {
 		stop()
 		c.release()
 		return nil, err
 	}
-	go c.supervise(running, exited, log)
+	go c.supervise(running, exited)
 	return c, nil
 }
 
@@ -218,17 +219,28 @@ func (c *Cluster) clearSurvivors(ctx context.Context) (err error) {
 	return nil
 }
 
-func (c *Cluster) supervise(running context.Context, exited <-chan error, log *slog.Logger) {
+func (c *Cluster) supervise(running context.Context, exited <-chan error) {
 	defer close(c.stopped)
-	for err := <-exited; running.Err() == nil; {
-		log.Error("the database stopped; starting it again", "error", err)
+	for err := c.watch(exited); running.Err() == nil; {
+		c.log.Error("the database stopped; starting it again", "error", err)
 		select {
 		case <-running.Done():
 			return
 		case <-time.After(time.Second):
 		}
-		if exited, err = c.launch(running, running); err == nil {
-			err = <-exited
+		if exited, err = c.launchWithRoom(running, running); err == nil {
+			err = c.watch(exited)
+		}
+	}
+}
+
+func (c *Cluster) watch(exited <-chan error) error {
+	for ticks := time.Tick(time.Minute); ; {
+		c.keepBallast()
+		select {
+		case err := <-exited:
+			return err
+		case <-ticks:
 		}
 	}
 }

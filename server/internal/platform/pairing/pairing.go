@@ -39,7 +39,7 @@ func Pair(ctx context.Context, pool *pgxpool.Pool, secret keys.Key, files blob.S
 		if err != nil || written == 0 {
 			return err
 		}
-		return files.Put(ctx, marker, strings.NewReader(markerText))
+		return blob.Urgently(files).Put(ctx, marker, strings.NewReader(markerText))
 	})
 }
 

@@ -82,7 +82,7 @@ func (v *Vault) Prepare(ctx context.Context) error {
 
 // AddMark notes a deletion. Each mark is a file of its own, so that instances need no turns.
 func (v *Vault) AddMark(ctx context.Context, mark []byte) error {
-	return v.place.Put(ctx, v.path(deletionsFolder, hex.EncodeToString(mark)), strings.NewReader("\n"))
+	return blob.Urgently(v.place).Put(ctx, v.path(deletionsFolder, hex.EncodeToString(mark)), strings.NewReader("\n"))
 }
 
 // Marks lists the deletions noted.

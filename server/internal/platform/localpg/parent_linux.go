@@ -1,5 +1,0 @@
-package localpg
-
-import "syscall"
-
-func endWithParent(attributes *syscall.SysProcAttr) { attributes.Pdeathsig = fastShutdown }
