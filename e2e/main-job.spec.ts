@@ -41,8 +41,8 @@ async function buildCourse(owner, photo, video) {
   await owner.press('editor.newLesson');
   await owner.page.getByRole('dialog').getByRole('textbox').fill('Invitations');
   await owner.press('editor.create');
-  await owner.choose('editor.video.choose', video);
-  await expect(owner.control('button', 'editor.video.remove')).toBeVisible();
+  await owner.choose('video.choose', video);
+  await expect(owner.control('button', 'video.remove')).toBeVisible({ timeout: 60_000 });
   await owner.fill('editor.instructions', 'Show your table.');
   await owner.press('editor.question.add');
   await owner.fill('editor.question', 'Who first?', { number: 1 });

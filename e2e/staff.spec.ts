@@ -109,7 +109,7 @@ test('the owner builds and publishes a course with a cover, a video, a quiz and 
   await text(page, 'Preview').click();
   await expect(page.getByRole('heading', { name: 'Who to invite' })).toBeVisible();
   await chooseFile(page, 'Choose a video', video);
-  await expect(button(page, 'Remove the video')).toBeVisible();
+  await expect(button(page, 'Remove the video')).toBeVisible({ timeout: 60_000 });
   await field(page, 'Instructions').fill('List five guests.');
   await button(page, 'Add a question').click();
   await field(page, 'Question 1').fill('Who comes first?');

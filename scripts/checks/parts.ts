@@ -89,7 +89,7 @@ export const parts: Record<string, Part> = {
   },
   app: {
     about: "Jest, under Expo's iOS and Android presets",
-    needs: ['go', 'postgres'],
+    needs: ['go', 'postgres', 'ffmpeg'],
     check: async (args) => {
       await buildServer();
       const pushService = await startPushStandIn();

@@ -25,3 +25,11 @@ export const sampleVideo = (seconds = 3) =>
     'video/mp4',
     `-i testsrc2=size=640x360 -f lavfi -i sine -t ${seconds} -c:v h264 -pix_fmt yuv420p -c:a aac`,
   );
+
+/** A video of noise, which stays large however it is compressed. */
+export const noisyVideo = (seconds: number, size: string, framesPerSecond: number) =>
+  draw(
+    'noise.mp4',
+    'video/mp4',
+    `-i testsrc2=size=${size}:rate=${framesPerSecond},noise=c0s=60:c0f=t -t ${seconds} -c:v h264 -preset ultrafast -crf 30`,
+  );

@@ -48,8 +48,12 @@ export async function installPrograms(programs: Program[]) {
   }
 
   missing = missing.filter((program) => !program.isPresent());
-  if (missing.length === 0) return;
   const advice = !triesManager && commandFor(missing);
+  if (missing.every((program) => program.onlyFor)) {
+    for (const { name, onlyFor } of missing) console.warn(`Going on without ${name}, which is needed for ${onlyFor}.`);
+    if (advice) console.warn(`To install it: ${advice}`);
+    return;
+  }
   throw new Failure(
     advice
       ? `This needs ${namesOf(missing)}. Run this command, then try again:\n\n  ${advice}\n`

@@ -38,8 +38,7 @@ export async function setUp(needs: Need[]) {
 export function needsToServe(flags: string[]): Need[] {
   const isSet = (flag: string, variable: string) =>
     Boolean(process.env[variable]) || flags.some((typed) => typed.split('=')[0] === flag);
-  const needs: Need[] = ['go'];
+  const needs: Need[] = ['go', 'ffmpeg'];
   if (!isSet('--database-url', 'TTC_DATABASE_URL')) needs.push('postgres');
-  if (isSet('--demo', 'TTC_DEMO')) needs.push('ffmpeg');
   return needs;
 }

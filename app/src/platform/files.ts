@@ -34,11 +34,6 @@ async function shrink(uri: string): Promise<LocalFile> {
   return { uri: file.uri, size: file.size, contentType: `image/${format}` };
 }
 
-export async function pickVideo(): Promise<LocalFile | undefined> {
-  const asset = (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0];
-  return asset && { uri: asset.uri, size: new File(asset.uri).size, contentType: asset.mimeType ?? 'video/mp4' };
-}
-
 /** Where a file is now: iOS can move the app's folders when it updates the app. */
 export const currentUri = ({ uri }: LocalFile) =>
   uri.includes('/draft-photos/') ? new File(draftFolder(), Paths.basename(uri)).uri : uri;
@@ -46,8 +41,8 @@ export const currentUri = ({ uri }: LocalFile) =>
 /** Sends a file from disk without holding it in memory. */
 export const putFile = (url: string, file: LocalFile, transfer: Transfer): Promise<{ status: number; body: string }> =>
   new File(currentUri(file)).upload(url, {
-    // In the background, iOS waits for a lost network instead of failing, which suits only a long upload.
-    sessionType: file.contentType.startsWith('video/') ? 'background' : 'foreground',
+    // In the background, iOS waits for a lost network instead of failing.
+    sessionType: 'foreground',
     httpMethod: 'PUT',
     headers: { 'Content-Type': file.contentType },
     signal: transfer.signal,

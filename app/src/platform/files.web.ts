@@ -1,10 +1,7 @@
 import type * as native from './files';
 import { fitPhoto, type LocalFile, photoQuality } from './local-file';
 
-/** Videos are too large to copy, so their handles wait here until they are sent. */
-const videos = new Map<string, File>();
-
-function choose(accept: string, multiple: boolean) {
+export function choose(accept: string, multiple: boolean) {
   const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple, hidden: true });
   document.body.append(input);
   return new Promise<File[]>((resolve) => {
@@ -40,15 +37,7 @@ async function shrink(file: File): Promise<LocalFile> {
   return { uri, size: (await read(uri)).size, contentType: 'image/jpeg' };
 }
 
-const read = async (uri: string) => videos.get(uri) ?? (await fetch(uri)).blob();
-
-export const pickVideo: typeof native.pickVideo = async () => {
-  const [file] = await choose('video/mp4,video/quicktime', false);
-  if (!file) return undefined;
-  const uri = URL.createObjectURL(file);
-  videos.set(uri, file);
-  return { uri, size: file.size, contentType: file.type || 'video/mp4' };
-};
+const read = async (uri: string) => (await fetch(uri)).blob();
 
 // XMLHttpRequest, because fetch reports no progress while sending.
 export const putFile: typeof native.putFile = async (url, file, transfer) => {
@@ -70,4 +59,4 @@ export const currentUri: typeof native.currentUri = (file) => file.uri;
 // A photo is part of its draft, and goes with it.
 export const forgetDroppedPhotos: typeof native.forgetDroppedPhotos = () => undefined;
 
-export const forgetPickedFiles: typeof native.forgetPickedFiles = () => videos.clear();
+export const forgetPickedFiles: typeof native.forgetPickedFiles = () => undefined;

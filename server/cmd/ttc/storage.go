@@ -4,10 +4,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"path/filepath"
 	"slices"
 
 	"ttc/internal/app"
 	"ttc/internal/feature/backup"
+	"ttc/internal/platform/blob"
 	"ttc/internal/platform/datadir"
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/localpg"
@@ -35,6 +37,7 @@ func (f storageFlags) open(ctx context.Context, config *app.Config) (dir *datadi
 	if err := pairing.Pair(ctx, config.Pool, config.Secret, config.Files, f.Adopt); err != nil {
 		return nil, s.close, s.explainPairing(err)
 	}
+	config.Video.Scratch = blob.Disk{Dir: filepath.Join(s.dir.Path, "video-scratch"), Reserve: diskReserve}
 	return s.dir, s.close, s.checkPairing(ctx)
 }
 

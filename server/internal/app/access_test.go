@@ -81,7 +81,7 @@ var baseCalls = callTable{
 		return call{applicants, nil, JSON{"purpose": "avatar", "contentType": "image/png", "size": 9}}
 	},
 	"uploadFile": func(s scene) call { // the link is the permission, and works once
-		return call{outcome{ok, 409, 409, 409, 409, 409, 409, 409}, field(s.Owner().Presign(media.Video, 99), "url"), apptest.MP4(99)}
+		return call{outcome{ok, 409, 409, 409, 409, 409, 409, 409}, field(s.Owner().Presign(media.BoardPDF, 99), "url"), apptest.PDF(99)}
 	},
 	"downloadFile": func(s scene) call { return call{anyone, s.Media.URL(s.member.Upload(media.Avatar)), nil} },
 }
@@ -127,6 +127,9 @@ func TestEveryOperationAsEveryKindOfPerson(t *testing.T) {
 }
 
 func (c call) send(person *apptest.Client, method, pattern string) *apptest.Response {
+	if request, isOwn := c.body.(ownRequest); isOwn {
+		return request(person)
+	}
 	address := fmt.Sprint(c.target)
 	if !strings.HasPrefix(address, "http") {
 		address = pathParameter.ReplaceAllLiteralString(pattern, address)

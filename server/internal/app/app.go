@@ -36,6 +36,7 @@ import (
 	"ttc/internal/feature/settings"
 	"ttc/internal/feature/task"
 	"ttc/internal/feature/team"
+	"ttc/internal/feature/video"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/blob"
 	"ttc/internal/platform/chore"
@@ -92,6 +93,7 @@ type App struct {
 	Auth          *auth.Service
 	Access        *access.Service
 	Courses       *course.Service
+	Videos        *video.Service
 	Feed          *feed.Service
 	Chat          *chat.Service
 	Tasks         *task.Service

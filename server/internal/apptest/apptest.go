@@ -104,6 +104,7 @@ func New(t testing.TB, adjust ...func(*app.Config)) *Env {
 		Pool: pool, Clock: e.Clock, Files: blob.Disk{Dir: e.FilesDir}, Secret: []byte(rand.Text()),
 		PublicURL: e.URL, Log: slog.New(slog.NewTextHandler(t.Output(), nil)),
 	}
+	config.Video.Scratch.Dir = t.TempDir()
 	for _, change := range adjust {
 		change(&config)
 	}

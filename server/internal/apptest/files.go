@@ -15,21 +15,22 @@ func JPEG(width, height int) []byte {
 	return encoded.Bytes()
 }
 
-// MP4 begins as a video does, which is as far as the server reads. It does not play.
-func MP4(size int) []byte {
+// PDF begins and ends as one does, which is as far as the server reads.
+func PDF(size int) []byte {
 	content := make([]byte, size)
 	for i := range content {
 		content[i] = byte(i % 251)
 	}
-	copy(content, "\x00\x00\x00\x18ftypisom\x00\x00\x02\x00isommp41")
+	copy(content, "%PDF-")
+	copy(content[size-len("%%EOF"):], "%%EOF")
 	return content
 }
 
-// Presign asks for a link to upload size bytes of a picture or video.
+// Presign asks for a link to upload size bytes of a picture or PDF.
 func (c *Client) Presign(purpose media.Purpose, size int) *Response {
 	contentType := "image/jpeg"
-	if purpose == media.Video {
-		contentType = "video/mp4"
+	if purpose == media.BoardPDF {
+		contentType = "application/pdf"
 	}
 	return c.Post("/uploads/presign", media.UploadInput{Purpose: purpose, ContentType: contentType, Size: int64(size)})
 }
@@ -45,8 +46,8 @@ func (c *Client) UploadBytes(purpose media.Purpose, content []byte) string {
 // Upload uploads a small file that suits the purpose and gives its key.
 func (c *Client) Upload(purpose media.Purpose) string {
 	c.env.t.Helper()
-	if purpose == media.Video {
-		return c.UploadBytes(purpose, MP4(1000))
+	if purpose == media.BoardPDF {
+		return c.UploadBytes(purpose, PDF(1000))
 	}
 	return c.UploadBytes(purpose, JPEG(40, 30))
 }

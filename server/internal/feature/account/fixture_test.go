@@ -130,6 +130,7 @@ func (l *life) teachAndLearn() {
 	}).String()
 	l.leaver.Post("/staff/lessons/"+lesson+"/publish", nil).OK()
 	l.leaver.Post("/staff/courses/"+id+"/publish", nil).OK()
+	l.leaver.Put("/videos/"+l.leaver.AddVideo(lesson).String()+"/position", JSON{"seconds": 42}).OK()
 	l.course, lesson = "/courses/"+id, "/lessons/"+lesson
 	l.leaver.Post("/downline/recommendations", JSON{"courseId": id, "memberIds": []any{l.recruit.ID}}).OK()
 	l.sponsor.Post("/downline/recommendations", JSON{"courseId": id, "memberIds": []any{l.leaver.ID}}).OK()

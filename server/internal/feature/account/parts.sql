@@ -26,6 +26,10 @@ FROM enrollments e JOIN courses c ON c.id = e.course_id WHERE e.profile_id = $1 
 SELECT c.title AS course, l.title AS lesson, p.completed_at AS "completedAt"
 FROM lesson_progress p JOIN lessons l ON l.id = p.lesson_id JOIN courses c ON c.id = l.course_id WHERE p.profile_id = $1 ORDER BY p.completed_at;
 
+-- file: videos.json
+SELECT l.title AS lesson, p.seconds AS "stoppedAtSecond", p.watched_at AS "watchedAt"
+FROM watch_positions p JOIN videos v ON v.id = p.video_id JOIN lessons l ON l.id = v.lesson_id WHERE p.profile_id = $1 ORDER BY p.watched_at;
+
 -- file: quiz-attempts.json
 SELECT l.title AS lesson, q.score, q.passed, q.at FROM quiz_attempts q JOIN lessons l ON l.id = q.lesson_id WHERE q.profile_id = $1 ORDER BY q.at;
 

@@ -37,7 +37,7 @@ var references = map[string]rule{
 
 	"enrollments.profile_id": deleted, "lesson_progress.profile_id": deleted, "quiz_attempts.profile_id": deleted,
 	"assignments.profile_id": deleted, "assignments.graded_by": nameless,
-	"certificates.profile_id": deleted, "reviews.profile_id": deleted,
+	"certificates.profile_id": deleted, "reviews.profile_id": deleted, "watch_positions.profile_id": deleted,
 
 	"posts.author_id": deleted, "likes.profile_id": deleted, "comments.author_id": deleted, "mentions.profile_id": deleted,
 	"conversations.member_a": nameless, "conversations.member_b": nameless, "messages.sender_id": deleted, "messages.unread_by": nameless,

@@ -88,7 +88,7 @@ func TestARefusedFileAddsNothing(t *testing.T) {
 	require.NoError(t, archive.Close())
 
 	send(me, workbook.String()).Fails(415, "workbook")
-	send(me, string(apptest.MP4(99))).Fails(415, "not_text")
+	send(me, string(apptest.JPEG(9, 9))).Fails(415, "not_text")
 	send(me, "").Fails(422, "empty_file")
 	send(me, "Zoé;0612345678\nLéa;Mobile;0698765432").Fails(422, "no_header")
 	send(me, "Qui;Téléphone\nZoé;0612345678").Fails(422, "no_header")

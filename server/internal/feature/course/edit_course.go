@@ -9,7 +9,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"ttc/internal/feature/course/store"
-	"ttc/internal/feature/media"
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
@@ -120,7 +119,7 @@ func (s *Service) createCourse(ctx context.Context, caller api.Caller, in *api.B
 		q, course := store.New(tx), in.Body
 		added, err := q.AddCourse(ctx, store.AddCourseParams{ID: course.ID, Title: course.Title, Description: course.Description, CoverKey: course.CoverKey})
 		if err == nil && added > 0 {
-			err = s.replaceFile(ctx, tx, caller.ProfileID, media.Cover, "coverKey", "", course.CoverKey)
+			err = s.replaceCover(ctx, tx, caller.ProfileID, "", course.CoverKey)
 		}
 		if err != nil {
 			return StaffCourse{}, err
@@ -154,7 +153,7 @@ func (s *Service) updateCourse(ctx context.Context, caller api.Caller, in *api.B
 		if in.Body.Version != course.Version {
 			return errEditedMeanwhile
 		}
-		if err := s.replaceFile(ctx, tx, caller.ProfileID, media.Cover, "coverKey", course.CoverKey, fields.CoverKey); err != nil {
+		if err := s.replaceCover(ctx, tx, caller.ProfileID, course.CoverKey, fields.CoverKey); err != nil {
 			return err
 		}
 		return store.New(tx).UpdateCourse(ctx, store.UpdateCourseParams{ID: in.ID, Title: fields.Title, Description: fields.Description, CoverKey: fields.CoverKey})
@@ -212,14 +211,15 @@ func (s *Service) removeCourse(ctx context.Context, _ api.Caller, in *api.ByID) 
 		if err != nil {
 			return Removal{}, err
 		}
-		keys := []string{course.CoverKey}
-		for _, lesson := range lessons {
-			keys = append(keys, lesson.VideoKey)
-		}
-		if err := s.deps.Media.Release(ctx, tx, keys...); err != nil {
+		// The lessons go first, which waits for a video that is just being given its files.
+		if err := q.DeleteCourse(ctx, in.ID); err != nil {
 			return Removal{}, err
 		}
-		return Removal{}, q.DeleteCourse(ctx, in.ID)
+		if err := s.deps.Media.Release(ctx, tx, course.CoverKey); err != nil {
+			return Removal{}, err
+		}
+		lessonIDs := db.Convert(lessons, func(lesson store.ListLessonsOfCourseRow) uuid.UUID { return lesson.ID })
+		return Removal{}, s.deps.Media.ReleaseLessons(ctx, tx, lessonIDs...)
 	})
 }
 

@@ -11,7 +11,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"ttc/internal/feature/course/store"
-	"ttc/internal/feature/media"
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
@@ -37,7 +36,6 @@ func (QuestionDraft) TransformSchema(_ huma.Registry, schema *huma.Schema) *huma
 type LessonFields struct {
 	Title        string          `json:"title" minLength:"1" maxLength:"120"`
 	Body         string          `json:"body,omitzero" maxLength:"20000" doc:"Markdown."`
-	VideoKey     string          `json:"videoKey,omitzero" maxLength:"200"`
 	Instructions string          `json:"instructions,omitzero" maxLength:"5000" doc:"With instructions, the lesson has an assignment."`
 	Questions    []QuestionDraft `json:"questions,omitzero" maxItems:"100" doc:"With questions, the lesson has a quiz."`
 }
@@ -61,7 +59,6 @@ type StaffLesson struct {
 	Version   int32     `json:"version"`
 	State     State     `json:"state"`
 	Published bool      `json:"published"`
-	VideoURL  string    `json:"videoUrl,omitzero"`
 	LessonFields
 }
 
@@ -76,8 +73,7 @@ func (s *Service) readStaffLesson(ctx context.Context, q *store.Queries, id uuid
 	}
 	lesson := StaffLesson{
 		ID: id, CourseID: row.CourseID, Version: row.Version, State: State(row.State), Published: State(row.State) == published,
-		VideoURL:     s.deps.Media.URL(row.VideoKey),
-		LessonFields: LessonFields{Title: row.Title, Body: row.Body, VideoKey: row.VideoKey, Instructions: row.Instructions},
+		LessonFields: LessonFields{Title: row.Title, Body: row.Body, Instructions: row.Instructions},
 	}
 	questions, err := q.ListQuestions(ctx, id)
 	for _, question := range questions {
@@ -86,7 +82,7 @@ func (s *Service) readStaffLesson(ctx context.Context, q *store.Queries, id uuid
 	return lesson, err
 }
 
-func (s *Service) createLesson(ctx context.Context, caller api.Caller, in *api.BodyByID[NewLesson]) (StaffLesson, error) {
+func (s *Service) createLesson(ctx context.Context, _ api.Caller, in *api.BodyByID[NewLesson]) (StaffLesson, error) {
 	return db.InTx(ctx, s.deps.Pool, func(tx pgx.Tx) (StaffLesson, error) {
 		q, id := store.New(tx), in.Body.ID
 		if _, err := q.LockCourse(ctx, in.ID); err != nil {
@@ -103,7 +99,7 @@ func (s *Service) createLesson(ctx context.Context, caller api.Caller, in *api.B
 			if err := q.AddBlankLesson(ctx, store.AddBlankLessonParams{ID: id, CourseID: in.ID}); err != nil {
 				return StaffLesson{}, refuseTakenID(err, "lessons_pkey")
 			}
-			if err := s.saveLesson(ctx, tx, caller.ProfileID, id, LessonFields{}, in.Body.LessonFields); err != nil {
+			if err := s.saveLesson(ctx, tx, id, LessonFields{}, in.Body.LessonFields); err != nil {
 				return StaffLesson{}, err
 			}
 		}
@@ -130,7 +126,7 @@ func (s *Service) editLesson(ctx context.Context, id uuid.UUID, edit func(pgx.Tx
 	})
 }
 
-func (s *Service) updateLesson(ctx context.Context, caller api.Caller, in *api.BodyByID[LessonEdit]) (StaffLesson, error) {
+func (s *Service) updateLesson(ctx context.Context, _ api.Caller, in *api.BodyByID[LessonEdit]) (StaffLesson, error) {
 	return s.editLesson(ctx, in.ID, func(tx pgx.Tx, course store.Course, lesson StaffLesson) error {
 		before, after := lesson.LessonFields, in.Body.LessonFields
 		if before.equal(after) {
@@ -139,7 +135,7 @@ func (s *Service) updateLesson(ctx context.Context, caller api.Caller, in *api.B
 		if in.Body.Version != lesson.Version {
 			return errEditedMeanwhile
 		}
-		if err := s.saveLesson(ctx, tx, caller.ProfileID, in.ID, before, after); err != nil {
+		if err := s.saveLesson(ctx, tx, in.ID, before, after); err != nil {
 			return err
 		}
 		return s.settleCourse(ctx, tx, course, in.ID)
@@ -147,8 +143,7 @@ func (s *Service) updateLesson(ctx context.Context, caller api.Caller, in *api.B
 }
 
 func (f LessonFields) equal(other LessonFields) bool {
-	return f.Title == other.Title && f.Body == other.Body && f.VideoKey == other.VideoKey &&
-		f.Instructions == other.Instructions && sameQuiz(f.Questions, other.Questions)
+	return f.Title == other.Title && f.Body == other.Body && f.Instructions == other.Instructions && sameQuiz(f.Questions, other.Questions)
 }
 
 func sameQuiz(a, b []QuestionDraft) bool {
@@ -157,12 +152,9 @@ func sameQuiz(a, b []QuestionDraft) bool {
 	})
 }
 
-func (s *Service) saveLesson(ctx context.Context, tx pgx.Tx, editorID, id uuid.UUID, before, after LessonFields) error {
+func (s *Service) saveLesson(ctx context.Context, tx pgx.Tx, id uuid.UUID, before, after LessonFields) error {
 	q := store.New(tx)
-	if err := s.replaceFile(ctx, tx, editorID, media.Video, "videoKey", before.VideoKey, after.VideoKey); err != nil {
-		return err
-	}
-	err := q.UpdateLesson(ctx, store.UpdateLessonParams{ID: id, Title: after.Title, Body: after.Body, VideoKey: after.VideoKey, Instructions: after.Instructions})
+	err := q.UpdateLesson(ctx, store.UpdateLessonParams{ID: id, Title: after.Title, Body: after.Body, Instructions: after.Instructions})
 	if err != nil || sameQuiz(before.Questions, after.Questions) {
 		return err
 	}
@@ -217,14 +209,14 @@ func (s *Service) removeLesson(ctx context.Context, _ api.Caller, in *api.ByID) 
 		if err != nil {
 			return Removal{}, ignoreGone(err)
 		}
-		videoKey, err := q.DeleteUntouchedLesson(ctx, in.ID)
+		_, err = q.DeleteUntouchedLesson(ctx, in.ID)
 		if errors.Is(err, pgx.ErrNoRows) {
 			return Removal{Archived: true}, s.deps.Notifications.Settle(ctx, tx, notification.Grade, in.ID)
 		}
 		if err != nil {
 			return Removal{}, err
 		}
-		return Removal{}, s.deps.Media.Release(ctx, tx, videoKey)
+		return Removal{}, s.deps.Media.ReleaseLessons(ctx, tx, in.ID)
 	})
 }
 

@@ -57,13 +57,13 @@ type Removal struct {
 	Archived bool `json:"archived" doc:"False when it held no progress and was erased."`
 }
 
-// replaceFile leaves an unchanged key alone, since another editor may have uploaded it.
-func (s *Service) replaceFile(ctx context.Context, tx pgx.Tx, editorID uuid.UUID, purpose media.Purpose, field, before, after string) error {
+// replaceCover leaves an unchanged key alone, since another editor may have uploaded it.
+func (s *Service) replaceCover(ctx context.Context, tx pgx.Tx, editorID uuid.UUID, before, after string) error {
 	if before == after {
 		return nil
 	}
 	if after != "" {
-		if err := s.deps.Media.Attach(ctx, tx, editorID, purpose, after, field); err != nil {
+		if err := s.deps.Media.Attach(ctx, tx, editorID, media.Cover, after, "coverKey"); err != nil {
 			return err
 		}
 	}

@@ -70,6 +70,7 @@ type LessonSummary struct {
 	Locked        bool      `json:"locked"`
 	Completed     bool      `json:"completed"`
 	HasVideo      bool      `json:"hasVideo"`
+	VideoSeconds  int32     `json:"videoSeconds,omitzero"`
 	HasQuiz       bool      `json:"hasQuiz"`
 	HasAssignment bool      `json:"hasAssignment"`
 }
@@ -84,7 +85,8 @@ func outlineOf(course store.GetCourseRow) outline {
 		lessons[i] = LessonSummary{
 			ID: id, Title: course.LessonTitles[i], Order: i + 1,
 			Completed: completed, Locked: !completed && i > 0 && !course.LessonCompleted[i-1],
-			HasVideo: course.LessonVideos[i], HasQuiz: course.LessonQuizzes[i], HasAssignment: course.LessonAssignments[i],
+			HasVideo: course.LessonVideoSeconds[i] > 0, VideoSeconds: course.LessonVideoSeconds[i],
+			HasQuiz: course.LessonQuizzes[i], HasAssignment: course.LessonAssignments[i],
 		}
 	}
 	return lessons

@@ -77,7 +77,7 @@ func (s *Service) Register(r *api.Router) {
 
 	api.Handle(r, staff("getStaffLesson", "GET /staff/lessons/{id}", "Read a lesson with its right answers"), s.getStaffLesson)
 	api.Handle(r, staff("createLesson", "POST /staff/courses/{id}/lessons", "Add a draft lesson at the end of a course"), s.createLesson)
-	api.Handle(r, staff("updateLesson", "PUT /staff/lessons/{id}", "Save a lesson with its video, quiz and assignment"), s.updateLesson)
+	api.Handle(r, staff("updateLesson", "PUT /staff/lessons/{id}", "Save a lesson with its quiz and assignment"), s.updateLesson)
 	api.HandleEmpty(r, staff("reorderLessons", "PUT /staff/courses/{id}/lessons/order", "Reorder a course's lessons"), s.reorderLessons)
 	api.Handle(r, staff("publishLesson", "POST /staff/lessons/{id}/publish", "Show a lesson to members"), s.moveLesson(publish))
 	api.Handle(r, staff("unpublishLesson", "POST /staff/lessons/{id}/unpublish", "Turn a lesson back into a draft"), s.moveLesson(unpublish))

@@ -27,14 +27,13 @@ const (
 	Cover      Purpose = "cover"
 	Assignment Purpose = "assignment"
 	Post       Purpose = "post"
-	Video      Purpose = "video"
 	BoardImage Purpose = "board_image"
 	BoardPDF   Purpose = "board_pdf"
 )
 
 // Schema implements huma.SchemaProvider.
 func (Purpose) Schema(huma.Registry) *huma.Schema {
-	return api.Enum(Avatar, Cover, Assignment, Post, Video, BoardImage, BoardPDF)
+	return api.Enum(Avatar, Cover, Assignment, Post, BoardImage, BoardPDF)
 }
 
 // kind is a family of files.
@@ -46,7 +45,6 @@ type kind struct {
 
 var (
 	pictures = kind{10 << 20, map[string]string{"image/jpeg": ".jpg", "image/png": ".jpg", "image/webp": ".jpg", "image/gif": ".jpg"}}
-	videos   = kind{4 << 30, map[string]string{"video/mp4": ".mp4", "video/x-m4v": ".mp4", "video/quicktime": ".mov"}}
 	pdfs     = kind{50 << 20, map[string]string{pdfType: ".pdf"}}
 )
 
@@ -60,21 +58,20 @@ var purposes = map[Purpose]struct {
 	Assignment: {pictures, "assignments", api.Member, 200},
 	Post:       {pictures, "posts", api.Member, 200},
 	Cover:      {pictures, "covers", api.Staff, 500},
-	Video:      {videos, "videos", api.Staff, 500},
 	BoardImage: {pictures, "board", api.Staff, 2000},
 	BoardPDF:   {pdfs, "board", api.Staff, 2000},
 }
 
-var (
-	errUnsupportedType = fault.Define(http.StatusUnsupportedMediaType, "unsupported_type")
-	errDiskFull        = fault.Define(http.StatusInsufficientStorage, "disk_full")
-)
+var errUnsupportedType = fault.Define(http.StatusUnsupportedMediaType, "unsupported_type")
+
+// ErrDiskFull is how blob.ErrNoRoom is told.
+var ErrDiskFull = fault.Define(http.StatusInsufficientStorage, "disk_full")
 
 // UploadInput announces a file.
 type UploadInput struct {
 	Purpose     Purpose `json:"purpose"`
-	ContentType string  `json:"contentType" maxLength:"255" doc:"JPEG, PNG, WebP or GIF for a picture; MP4 or QuickTime for a video; PDF for board_pdf."`
-	Size        int64   `json:"size" minimum:"1" doc:"In bytes: at most 10 MiB for a picture, 50 MiB for a PDF and 4 GiB for a video."`
+	ContentType string  `json:"contentType" maxLength:"255" doc:"JPEG, PNG, WebP or GIF for a picture; PDF for board_pdf."`
+	Size        int64   `json:"size" minimum:"1" doc:"In bytes: at most 10 MiB for a picture and 50 MiB for a PDF."`
 }
 
 // Upload says where to PUT the bytes, and the key to attach afterwards.
@@ -110,7 +107,7 @@ func (s *Service) Presign(ctx context.Context, caller api.Caller, in UploadInput
 
 func explainNoRoom(err error) error {
 	if errors.Is(err, blob.ErrNoRoom) {
-		return errDiskFull
+		return ErrDiskFull
 	}
 	return err
 }

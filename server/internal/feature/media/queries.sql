@@ -21,7 +21,7 @@ WHERE key = @key AND owner_id = @owner_id::uuid AND purpose = @purpose AND state
 UPDATE uploads SET state = 'released' WHERE key = ANY(@keys::text[]);
 
 -- name: ReleaseAbandoned :exec
-UPDATE uploads SET state = 'released' WHERE state <> 'attached' AND state <> 'released' AND created_at <= @created_before;
+UPDATE uploads SET state = 'released' WHERE state <> 'attached' AND state NOT IN ('held', 'released') AND created_at <= @created_before;
 
 -- name: ListReleased :many
 SELECT key FROM uploads WHERE state = 'released';
@@ -46,3 +46,20 @@ WHERE NOT EXISTS (SELECT FROM uploads u WHERE u.state <> 'attached' AND u.owner_
 
 -- name: ForgetFolder :exec
 DELETE FROM vacated_folders WHERE folder = @folder;
+
+-- name: Stage :exec
+INSERT INTO uploads (key, purpose, state, content_type, created_at) VALUES (@key, 'video', 'receiving', @content_type, @created_at);
+
+-- name: KeepStaged :execrows
+UPDATE uploads SET state = CASE WHEN content_type = '' THEN 'held' ELSE 'attached' END WHERE key = ANY(@keys::text[]) AND state = 'receiving';
+
+-- The row may have been swept while its file was still being written.
+-- name: Unstage :exec
+INSERT INTO uploads (key, purpose, state, created_at) SELECT staged, 'video', 'released', @now FROM unnest(@keys::text[]) staged WHERE staged <> ''
+ON CONFLICT (key) DO UPDATE SET state = 'released' WHERE uploads.state = 'receiving';
+
+-- name: ReleaseLessons :exec
+WITH released AS (
+  UPDATE uploads SET state = 'released' WHERE purpose = 'video' AND split_part(key, '/', 2) = ANY(@lesson_ids::text[]) RETURNING key
+)
+INSERT INTO vacated_folders (folder) SELECT DISTINCT 'videos/' || split_part(key, '/', 2) FROM released ON CONFLICT DO NOTHING;

@@ -1,7 +1,6 @@
 package media
 
 import (
-	"bufio"
 	"bytes"
 	"context"
 	"errors"
@@ -10,19 +9,16 @@ import (
 	"os"
 	"time"
 
-	"github.com/gabriel-vasile/mimetype"
 	"github.com/jackc/pgx/v5"
 
 	"ttc/internal/feature/media/store"
 	"ttc/internal/platform/fault"
-	"ttc/internal/platform/mp4"
 	"ttc/internal/platform/picture"
 )
 
 const (
 	// stallTimeout is how long an upload may go without a byte. One that keeps moving has no deadline.
 	stallTimeout   = time.Minute
-	sniffedBytes   = 3072
 	originalSuffix = ".original"
 )
 
@@ -31,7 +27,6 @@ var (
 	errWrongSize         = fault.Define(http.StatusBadRequest, "wrong_size")
 	errUnreadablePicture = fault.Define(http.StatusUnprocessableEntity, "unreadable_picture")
 	errTooManyPixels     = fault.Define(http.StatusUnprocessableEntity, "too_many_pixels")
-	errUnreadableVideo   = fault.Define(http.StatusUnprocessableEntity, "unreadable_video")
 )
 
 func (s *Service) upload(w http.ResponseWriter, r *http.Request) error {
@@ -63,10 +58,7 @@ func (s *Service) Receive(ctx context.Context, key string, content io.Reader) er
 		return err
 	}
 	keep := s.keepPicture
-	switch Purpose(purpose) {
-	case Video:
-		keep = s.keepVideo
-	case BoardPDF:
+	if Purpose(purpose) == BoardPDF {
 		keep = s.keepPDF
 	}
 	contentType, err := keep(ctx, key, content)
@@ -78,19 +70,6 @@ func (s *Service) Receive(ctx context.Context, key string, content io.Reader) er
 		return errors.Join(err, s.erase(bookkeeping, key))
 	}
 	return err
-}
-
-func (s *Service) keepVideo(ctx context.Context, key string, content io.Reader) (contentType string, err error) {
-	buffered := bufio.NewReaderSize(mp4.WithoutTags(content), sniffedBytes)
-	start, err := buffered.Peek(sniffedBytes)
-	if err != nil && !errors.Is(err, io.EOF) {
-		return "", err
-	}
-	contentType = mimetype.Detect(start).String()
-	if _, isVideo := videos.extensions[contentType]; !isVideo {
-		return "", errUnreadableVideo
-	}
-	return contentType, s.files.Put(ctx, key, buffered)
 }
 
 func (s *Service) keepPicture(ctx context.Context, key string, content io.Reader) (contentType string, err error) {

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import type { Course, LessonSummary } from '@/core/api';
 import { useI18n } from '@/core/i18n';
+import { clockTime } from '@/features/video';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { cx } from '@/ui/theme';
@@ -42,7 +43,7 @@ function LessonStop({ lesson }: { lesson: LessonSummary }) {
   const state = t(completed ? 'lesson.done' : locked ? 'lesson.locked' : 'lesson.open');
   const parts = [
     state,
-    lesson.hasVideo && t('lesson.video'),
+    lesson.videoSeconds && `${t('lesson.video')} ${clockTime(lesson.videoSeconds)}`,
     lesson.hasQuiz && t('quiz.title'),
     lesson.hasAssignment && t('assignment.title'),
   ];

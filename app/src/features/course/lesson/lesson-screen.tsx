@@ -1,18 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { call, type Lesson } from '@/core/api';
 import { useForm } from '@/core/form';
 import { isolate, useI18n } from '@/core/i18n';
-import { refreshScreen, setRead, useIsOnline, useRead } from '@/core/queries';
+import { setRead, useIsOnline, useRead } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
-import { Video } from '@/platform/video';
+import { LessonVideo } from '@/features/video';
 import { EmptyState } from '@/ui/empty-state';
 import { Markdown } from '@/ui/markdown';
-import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { LessonSteps } from './lesson-steps';
@@ -58,40 +57,9 @@ function OpenLesson({ lesson }: { lesson: Lesson }) {
       <Text variant="small" tone="muted">
         {t('lesson.position', { order: lesson.order, count: course.lessonCount })} · {isolate(course.title)}
       </Text>
-      {lesson.videoUrl && <LessonVideo url={lesson.videoUrl} />}
+      {lesson.videoUrl && <LessonVideo lessonId={lesson.id} />}
       {lesson.body ? <Markdown text={lesson.body} /> : null}
       <LessonSteps lesson={lesson} />
-    </>
-  );
-}
-
-function LessonVideo({ url }: { url: string }) {
-  const { t } = useI18n();
-  const [hasFailed, setHasFailed] = useState(false);
-  const [attempt, setAttempt] = useState(0);
-
-  function onFailedChange(failed: boolean) {
-    setHasFailed(failed);
-    // The link may have expired, and the lesson brings a new one.
-    if (failed) void refreshScreen();
-  }
-
-  async function retry() {
-    await refreshScreen();
-    setHasFailed(false);
-    setAttempt(attempt + 1);
-  }
-
-  return (
-    <>
-      <Video key={attempt} url={url} onFailedChange={onFailedChange} />
-      {hasFailed && (
-        <Notice
-          tone="danger"
-          text={t('lesson.videoFailed')}
-          action={{ label: t('common.retry'), onPress: () => void retry() }}
-        />
-      )}
     </>
   );
 }

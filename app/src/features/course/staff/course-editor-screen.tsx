@@ -11,13 +11,13 @@ import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
 
 import { Columns } from './columns';
+import { CoverField } from './cover-field';
 import { CreateButton } from './create-button';
 import { EditorFooter } from './editor-footer';
-import { MediaField } from './media-field';
 import { OrderedList } from './ordered-list';
 import { StateBadge } from './state-badge';
+import { useCoverUpload } from './use-cover-upload';
 import { useEditor } from './use-editor';
-import { useUpload } from './use-upload';
 
 export function CourseEditorScreen() {
   const { t } = useI18n();
@@ -40,7 +40,7 @@ function CourseEditor({ course }: { course: StaffCourse }) {
     draft: `edit-course/${id}`,
     submit: async (body) => setRead('getStaffCourse', { id }, await call('updateCourse', { id, body })),
   });
-  const cover = useUpload('cover', (key) => form.set('coverKey', key));
+  const cover = useCoverUpload((key) => form.set('coverKey', key));
 
   const contentsOf = ({ hasVideo, hasQuiz, hasAssignment }: StaffLessonSummary) =>
     [hasVideo && t('editor.video'), hasQuiz && t('editor.quiz'), hasAssignment && t('editor.assignment')]
@@ -64,7 +64,7 @@ function CourseEditor({ course }: { course: StaffCourse }) {
           <Card className="gap-4">
             <Field label={t('editor.title')} {...form.field('title')} />
             <Field label={t('editor.description')} multiline rows={5} {...form.field('description')} />
-            <MediaField
+            <CoverField
               upload={cover}
               value={form.values.coverKey}
               saved={{ key: course.coverKey, url: course.coverUrl }}

@@ -15,11 +15,11 @@ interface Props {
   kind: Kind;
   entry: Entry;
   form: Omit<Editor<{ version: number }>, 'values' | 'set' | 'field'>;
-  isUploading: boolean;
+  isUploading?: boolean;
 }
 
 /** Save and Publish, or the choice between two people's edits. */
-export function EditorFooter({ kind, entry, form, isUploading }: Props) {
+export function EditorFooter({ kind, entry, form, isUploading = false }: Props) {
   const { t } = useI18n();
   const isWide = useIsWide();
   const isOnline = useIsOnline();

@@ -6,6 +6,7 @@ import { useI18n } from '@/core/i18n';
 import { setRead, useRead } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
+import { LessonVideoEditor } from '@/features/video';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
@@ -13,11 +14,9 @@ import { Text } from '@/ui/text';
 import { Columns } from './columns';
 import { EditorFooter } from './editor-footer';
 import { MarkdownField } from './markdown-field';
-import { MediaField } from './media-field';
 import { QuizEditor } from './quiz-editor';
 import { StateBadge } from './state-badge';
 import { useEditor } from './use-editor';
-import { useUpload } from './use-upload';
 
 export function LessonEditorScreen() {
   const { t } = useI18n();
@@ -33,14 +32,13 @@ export function LessonEditorScreen() {
 
 function LessonEditor({ lesson }: { lesson: StaffLesson }) {
   const { t } = useI18n();
-  const { id, title, body = '', videoKey = '', instructions = '', questions = [], version } = lesson;
+  const { id, title, body = '', instructions = '', questions = [], version } = lesson;
   const form = useEditor({
-    initial: { title, body, videoKey, instructions, questions, version },
+    initial: { title, body, instructions, questions, version },
     limits: limits.LessonEdit,
     draft: `edit-lesson/${id}`,
     submit: async (edit) => setRead('getStaffLesson', { id }, await call('updateLesson', { id, body: edit })),
   });
-  const video = useUpload('video', (key) => form.set('videoKey', key));
 
   return (
     <Screen
@@ -52,7 +50,7 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
           <StateBadge state={lesson.state} />
         </View>
       }
-      footer={<EditorFooter kind="Lesson" entry={lesson} form={form} isUploading={video.isRunning} />}
+      footer={<EditorFooter kind="Lesson" entry={lesson} form={form} />}
     >
       <Columns
         first={
@@ -61,16 +59,7 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
               <Field label={t('editor.title')} {...form.field('title')} />
               <MarkdownField {...form.field('body')} />
             </Card>
-            <Card>
-              <MediaField
-                upload={video}
-                value={form.values.videoKey}
-                saved={{ key: lesson.videoKey, url: lesson.videoUrl }}
-                error={form.errorOf('videoKey')}
-                onRemove={() => form.set('videoKey', '')}
-              />
-            </Card>
-
+            <LessonVideoEditor lessonId={id} />
             <Card className="gap-3">
               <Text variant="heading">{t('editor.assignment')}</Text>
               <Field

@@ -21,7 +21,7 @@ LIMIT @fetch_rows;
 SELECT c.id, c.title, c.description, c.cover_key,
   (c.review_count - coalesce(unseen.total, 0))::int AS review_count, (c.review_stars - coalesce(unseen.stars, 0))::int AS review_stars,
   outline.ids::uuid[] AS lesson_ids, outline.titles::text[] AS lesson_titles,
-  outline.videos::boolean[] AS lesson_videos, outline.quizzes::boolean[] AS lesson_quizzes,
+  outline.videos::int[] AS lesson_video_seconds, outline.quizzes::boolean[] AS lesson_quizzes,
   outline.assignments::boolean[] AS lesson_assignments, outline.completed::boolean[] AS lesson_completed,
   EXISTS (SELECT FROM enrollments e WHERE e.profile_id = @profile_id AND e.course_id = c.id) AS started,
   r.id AS review_id, r.stars AS own_stars, r.text AS own_text, r.edited AS review_edited, r.created_at AS reviewed_at,
@@ -29,10 +29,10 @@ SELECT c.id, c.title, c.description, c.cover_key,
   EXISTS (SELECT FROM certificates t WHERE t.profile_id = @profile_id AND t.course_id = c.id) AS has_certificate
 FROM courses c
 CROSS JOIN (
-  SELECT array_agg(o.id) AS ids, array_agg(o.title) AS titles, array_agg(o.has_video) AS videos,
+  SELECT array_agg(o.id) AS ids, array_agg(o.title) AS titles, array_agg(o.video_seconds) AS videos,
     array_agg(o.has_quiz) AS quizzes, array_agg(o.has_assignment) AS assignments, array_agg(o.completed) AS completed
   FROM (
-    SELECT l.id, l.title, l.video_key <> '' AS has_video, l.has_quiz, l.has_assignment,
+    SELECT l.id, l.title, l.video_seconds, l.has_quiz, l.has_assignment,
       l.id IN (SELECT p.lesson_id FROM lesson_progress p WHERE p.profile_id = @profile_id) AS completed
     FROM lessons l WHERE l.course_id = @id AND l.state = 'published' ORDER BY l.position, l.id
   ) o

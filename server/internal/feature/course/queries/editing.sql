@@ -59,11 +59,14 @@ UPDATE lessons l SET position = moved.position
 FROM (SELECT unnest(@ids::uuid[]) AS id, unnest(@positions::int[]) AS position) moved WHERE l.id = moved.id;
 
 -- name: AddBlankLesson :exec
-INSERT INTO lessons (id, course_id, title, body, video_key, instructions, version) VALUES (@id, @course_id, '', '', '', '', 0);
+INSERT INTO lessons (id, course_id, title, body, instructions, version) VALUES (@id, @course_id, '', '', '', 0);
 
 -- name: UpdateLesson :exec
-UPDATE lessons SET title = @title, body = @body, video_key = @video_key, instructions = @instructions, version = version + 1
+UPDATE lessons SET title = @title, body = @body, instructions = @instructions, version = version + 1
 WHERE id = @id;
+
+-- name: SetLessonVideo :exec
+UPDATE lessons SET video_key = @video_key, video_seconds = @video_seconds WHERE id = @id;
 
 -- name: ResetQuiz :exec
 WITH cleared AS (DELETE FROM quiz_questions WHERE lesson_id = @id)
@@ -81,4 +84,4 @@ WHERE l.id = @id
   AND NOT EXISTS (SELECT FROM lesson_progress p WHERE p.lesson_id = l.id)
   AND NOT EXISTS (SELECT FROM quiz_attempts q WHERE q.lesson_id = l.id)
   AND NOT EXISTS (SELECT FROM assignments a WHERE a.lesson_id = l.id)
-RETURNING l.video_key;
+RETURNING l.id;

@@ -2,10 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 
 import { choosePhotos, upload } from '@/core/api';
 import { describeError } from '@/core/i18n';
-import { pickVideo } from '@/platform/files';
 
-/** Picks a cover or a video and sends it at once, so that a draft need only hold its key. */
-export function useUpload(purpose: 'cover' | 'video', onSent: (key: string) => void) {
+/** Picks a cover and sends it at once, so that a draft need only hold its key. */
+export function useCoverUpload(onSent: (key: string) => void) {
   const [percent, setPercent] = useState<number>();
   const [sent, setSent] = useState<{ key: string; uri: string }>();
   const [failure, setFailure] = useState<unknown>();
@@ -17,11 +16,11 @@ export function useUpload(purpose: 'cover' | 'video', onSent: (key: string) => v
     const controller = new AbortController();
     setFailure(undefined);
     try {
-      const file = purpose === 'video' ? await pickVideo() : (await choosePhotos(1))[0];
+      const [file] = await choosePhotos(1);
       if (!file) return;
       transfer.current = controller;
       setPercent(0);
-      const key = await upload(purpose, file, {
+      const key = await upload('cover', file, {
         signal: controller.signal,
         onProgress: (done) => setPercent(Math.floor(done * 100)),
       });
@@ -36,7 +35,6 @@ export function useUpload(purpose: 'cover' | 'video', onSent: (key: string) => v
   }
 
   return {
-    purpose,
     percent,
     sent,
     isRunning: percent !== undefined,
