@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { globSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { steadyPort } from './network.ts';
 import { eventually } from './pace.ts';
@@ -31,7 +31,11 @@ export async function startSeaweedFS() {
   );
   // Asked politely, it takes half a minute to stop.
   const kill = () => child.kill('SIGKILL');
-  process.prependListener('exit', kill);
+  process.prependListener('exit', () => {
+    kill();
+    for (const socket of globSync([...ports.values()].map((port) => `/tmp/seaweedfs-*-${port}.sock`)))
+      rmSync(socket, { force: true });
+  });
 
   const filer = `http://127.0.0.1:${ports.get('filer.port')}`;
   const origin = `http://127.0.0.1:${ports.get('s3.port')}`;

@@ -156,7 +156,7 @@ func TestAFailureIsShownAndTriedAgainAndNoDeletionIsMissedMeanwhile(t *testing.T
 
 	w.postPicture(w.Owner())
 	w.second.before = func(key string) error {
-		if strings.HasSuffix(key, ".sql.gz.age") {
+		if strings.HasSuffix(key, ".sql.zst.age") {
 			return blob.ErrNoRoom
 		}
 		return nil

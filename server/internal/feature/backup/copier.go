@@ -15,7 +15,7 @@ import (
 )
 
 // filesAtOnce hides the wait for a disk's flush or a bucket's answer.
-const filesAtOnce = 8
+const filesAtOnce = 16
 
 // copier gives each file one copy in a vault. A key's bytes never change, so a copy stays good.
 type copier struct {

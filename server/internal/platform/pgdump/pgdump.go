@@ -1,9 +1,8 @@
-// Package pgdump copies a database out and back in, as gzipped SQL, with Postgres's own programs.
+// Package pgdump copies a database out and back in, as zstd-compressed SQL, with Postgres's own programs.
 package pgdump
 
 import (
 	"bytes"
-	"compress/gzip"
 	"context"
 	"errors"
 	"fmt"
@@ -17,6 +16,7 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/zstd"
 
 	"ttc/internal/platform/localpg"
 )
@@ -72,9 +72,7 @@ func (c *Client) Dump(ctx context.Context, snapshot string, keep func(io.Reader)
 	ended := make(chan struct{})
 	go func() {
 		defer close(ended)
-		output.CloseWithError(c.run(ctx, nil, output, "pg_dump", "--snapshot="+snapshot, "--compress=1",
-			// What remains loads under any user name, and needs no superuser.
-			"--schema=public", "--extension=pg_trgm", "--no-owner", "--no-privileges", "--no-comments", "--no-tablespaces", "--no-unlogged-table-data"))
+		output.CloseWithError(c.dump(ctx, snapshot, output))
 	}()
 	err := keep(dump)
 	stop()
@@ -83,12 +81,25 @@ func (c *Client) Dump(ctx context.Context, snapshot string, keep func(io.Reader)
 	return err
 }
 
-// Load replaces all tables with a dump and then runs the SQL in after, all in one transaction.
-func (c *Client) Load(ctx context.Context, dump io.Reader, after string) error {
-	script, err := gzip.NewReader(dump)
+func (c *Client) dump(ctx context.Context, snapshot string, output io.Writer) error {
+	// pg_dump's own gzip would take longer than the dump.
+	packed, err := zstd.NewWriter(output, zstd.WithEncoderLevel(zstd.SpeedFastest), zstd.WithWindowSize(1<<20))
 	if err != nil {
 		return err
 	}
+	err = c.run(ctx, nil, packed, "pg_dump", "--snapshot="+snapshot, "--no-unlogged-table-data",
+		// What remains loads under any user name, and needs no superuser.
+		"--schema=public", "--extension=pg_trgm", "--no-owner", "--no-privileges", "--no-comments", "--no-tablespaces")
+	return errors.Join(err, packed.Close())
+}
+
+// Load replaces all tables with a dump and then runs the SQL in after, all in one transaction.
+func (c *Client) Load(ctx context.Context, dump io.Reader, after string) error {
+	script, err := zstd.NewReader(dump, zstd.WithDecoderConcurrency(1))
+	if err != nil {
+		return err
+	}
+	defer script.Close()
 	// With psql's own --single-transaction, a dump that ends early would be committed.
 	input := io.MultiReader(strings.NewReader("BEGIN;\nSET client_min_messages = error;\nDROP SCHEMA IF EXISTS public CASCADE;\n"),
 		script, strings.NewReader("\n"+after+";\nCOMMIT;\n"))

@@ -14,7 +14,7 @@ import (
 const (
 	snapshotsFolder = "snapshots"
 	manifestSuffix  = ".json.age"
-	databaseSuffix  = ".sql.gz.age"
+	databaseSuffix  = ".sql.zst.age"
 	// No colons, which the disks that people plug in often refuse.
 	timeLayout = "2006-01-02T15-04-05.000Z"
 )
