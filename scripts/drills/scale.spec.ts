@@ -73,6 +73,11 @@ describe('two instances on an external Postgres and SeaweedFS', { skip }, () => 
       await using stray = await Instance.create(Object.values({ ...shared, ...change }).flat());
       await assert.rejects(stray.start(), message);
     }
+  });
+
+  test("a restore keeps off the running team's database and bucket", async () => {
+    const rehearsal = await Instance.create(Object.values({ ...shared, database: [] }).flat());
+    await assert.rejects(rehearsal.command('restore'), /already holds a team's files/);
     const third = await Instance.create(Object.values(shared).flat());
     await assert.rejects(third.command('restore', '--replace'), /Stop every server/);
   });

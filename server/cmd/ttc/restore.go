@@ -7,6 +7,7 @@ import (
 
 	"ttc/internal/app"
 	"ttc/internal/feature/backup"
+	"ttc/internal/platform/blob"
 	"ttc/internal/platform/datadir"
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/pairing"
@@ -88,6 +89,14 @@ func (c *restoreCommand) restore(ctx context.Context, r backup.Restoration) (dam
 	// Backups that were carried over from another machine are often readable by root alone.
 	if err := s.connect(ctx, datadir.Options{KeepsRoot: true}); err != nil {
 		return nil, err
+	}
+	// Two databases on one bucket would erase each other's files.
+	if bucket, isBucket := config.Files.(*blob.Bucket); isBucket {
+		if isTaken, err := pairing.IsTaken(ctx, bucket); err != nil {
+			return nil, s.explainPairing(err)
+		} else if isTaken && !c.Replace {
+			return nil, errors.New("--files-bucket already holds a team's files, so nothing was changed. Choose another, or add --replace if this restore takes that team's place")
+		}
 	}
 	if r.Replaced, err = c.clearTheWay(ctx, app.New(config), r.Manifest); err != nil {
 		return nil, err

@@ -28,19 +28,26 @@ var (
 
 const (
 	fingerprintUse = "fingerprint"
+	markerFolder   = "pairing"
 	markerText     = "This file tells ttc that its team's files are here. Keep it with them.\n"
 )
 
 // Pair makes this secret and these files the database's own. Unless isForced, an earlier pairing stands.
 func Pair(ctx context.Context, pool *pgxpool.Pool, secret keys.Key, files blob.Store, isForced bool) error {
 	return db.Transact(ctx, pool, func(tx pgx.Tx) error {
-		marker := "team-" + rand.Text()
+		marker := markerFolder + "/" + rand.Text()
 		written, err := store.New(tx).Pair(ctx, store.PairParams{SecretFingerprint: secret.For(fingerprintUse), FilesMarker: marker, IsForced: isForced})
 		if err != nil || written == 0 {
 			return err
 		}
 		return blob.Urgently(files).Put(ctx, marker, strings.NewReader(markerText))
 	})
+}
+
+// IsTaken tells whether any database has been paired with these files.
+func IsTaken(ctx context.Context, files blob.Place) (bool, error) {
+	markers, err := files.List(ctx, markerFolder)
+	return len(markers) > 0, err
 }
 
 // Check tells whether this secret and these files are the database's own.
