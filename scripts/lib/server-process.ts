@@ -55,6 +55,10 @@ export async function startServer(flags: string[], { cwd, env, onLine }: Options
   };
 }
 
+/** A developer's own settings could point at a real team's database. */
+export const withoutOwnSettings = () =>
+  Object.fromEntries(Object.entries(process.env).filter(([name]) => !name.startsWith('TTC_')));
+
 /** A server of an empty team, on a free port and a folder that goes when it stops. */
 export async function startScratchServer(flags: string[] = []): Promise<Server & { dataDir: string }> {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'ttc-'));
@@ -63,8 +67,6 @@ export async function startScratchServer(flags: string[] = []): Promise<Server &
     rmSync(dataDir, { recursive: true, force: true, maxRetries: 5 });
   }
   process.on('exit', discard);
-  // A developer's own settings could point at a real team's database.
-  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !name.startsWith('TTC_')));
-  const server = await startServer(['--port', '0', '--data', dataDir, ...flags], { env });
+  const server = await startServer(['--port', '0', '--data', dataDir, ...flags], { env: withoutOwnSettings() });
   return { ...server, dataDir, stop: () => server.stop().then(discard) };
 }
