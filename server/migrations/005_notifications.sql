@@ -13,6 +13,8 @@ CREATE TABLE notifications (
   read boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
+-- Announcements share their target, which would make the planner read the whole table to find any other.
+ALTER TABLE notifications ALTER target_id SET (n_distinct = -0.5), ALTER source_id SET (n_distinct = -0.5);
 CREATE INDEX ON notifications (profile_id, created_at, id);
 CREATE INDEX ON notifications (profile_id) WHERE NOT read;
 CREATE INDEX ON notifications (target_id);

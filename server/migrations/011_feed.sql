@@ -20,10 +20,9 @@ CREATE TABLE posts (
 ) WITH (fillfactor = 85);
 CREATE INDEX ON posts (created_at, id);
 CREATE INDEX ON posts (author_id);
+CREATE INDEX ON posts (author_id) WHERE visibility <> 'shown';
 CREATE INDEX ON posts (pinned_at, id) WHERE pinned_at IS NOT NULL;
 CREATE INDEX ON posts (id) WHERE announcement AND NOT announced;
--- Every search reads the whole pending list, so it is kept short.
-CREATE INDEX ON posts USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE likes (
   post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
@@ -31,7 +30,7 @@ CREATE TABLE likes (
   day date NOT NULL,
   PRIMARY KEY (post_id, profile_id)
 );
-CREATE INDEX ON likes (profile_id);
+CREATE INDEX ON likes (profile_id, day) INCLUDE (post_id);
 
 CREATE TABLE comments (
   id uuid PRIMARY KEY,

@@ -17,6 +17,8 @@ import (
 	"ttc/internal/feature/auth/store"
 	"ttc/internal/feature/member"
 	"ttc/internal/feature/settings"
+	"ttc/internal/platform/api"
+	"ttc/internal/platform/batch"
 	"ttc/internal/platform/clock"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/keys"
@@ -40,6 +42,7 @@ type Service struct {
 	queries                         *store.Queries
 	clock                           clock.Clock
 	throttle                        *throttle.Throttle
+	callers                         *batch.Batcher[batch.All, *accessClaims, api.Caller]
 	accessKey, refreshKey, setUpKey keys.Key
 	codeKey                         keys.Key
 	publicURL                       string
@@ -52,11 +55,13 @@ type Service struct {
 func New(pool *pgxpool.Pool, clock clock.Clock, secret keys.Key, publicURL string, settings *settings.Service, members *member.Service) *Service {
 	origins := http.NewCrossOriginProtection()
 	_ = origins.AddTrustedOrigin(publicURL) // without it, same-origin requests alone pass
-	return &Service{
+	s := &Service{
 		pool: pool, queries: store.New(pool), clock: clock, throttle: throttle.New(pool, clock),
 		accessKey: secret.For("access tokens"), refreshKey: secret.For("refresh tokens"), setUpKey: secret.For("set-up link"),
 		codeKey: secret.For("one-use codes"), publicURL: publicURL, origins: origins, settings: settings, members: members,
 	}
+	s.callers = batch.New(s.findCallers)
+	return s
 }
 
 // identity is someone whose password has been checked or chosen.

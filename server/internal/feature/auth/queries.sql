@@ -24,10 +24,10 @@ DELETE FROM sessions WHERE family_hash = @family_hash;
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE expires_at <= @now;
 
--- name: GetCaller :one
-SELECT p.id, p.status, p.language, p.role, p.is_owner
-FROM sessions s JOIN profiles p ON p.auth_uid = s.account_id
-WHERE s.id = @session_id AND s.account_id = @account_id;
+-- name: ListCallers :many
+SELECT asked.place::int AS place, p.id, p.auth_uid, p.status, p.language, p.role, p.is_owner
+FROM unnest(@session_ids::uuid[]) WITH ORDINALITY AS asked(id, place)
+JOIN profiles p ON p.auth_uid = (SELECT s.account_id FROM sessions s WHERE s.id = asked.id);
 
 -- name: FindEnded :many
 SELECT asked.id::uuid FROM unnest(@session_ids::uuid[]) AS asked(id) WHERE NOT EXISTS (

@@ -114,28 +114,6 @@ func (s *Service) issue(who identity, sessionID uuid.UUID, token refreshToken) (
 	return Tokens{accessToken, base64.RawURLEncoding.EncodeToString(token), who.profileID}, err
 }
 
-// Authenticate is the api.Authenticator. It reads the session and profile each time, so changes apply at once.
-func (s *Service) Authenticate(ctx context.Context, accessToken string) (api.Caller, error) {
-	var claims accessClaims
-	if _, err := jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return []byte(s.accessKey), nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.clock.Now),
-	); err != nil {
-		return api.Caller{}, fault.Unauthorized
-	}
-	accountID, err := uuid.Parse(claims.Subject)
-	if err != nil {
-		return api.Caller{}, fault.Unauthorized
-	}
-	row, err := s.queries.GetCaller(ctx, store.GetCallerParams{SessionID: claims.SessionID, AccountID: accountID})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return api.Caller{}, fault.Unauthorized
-	}
-	return api.Caller{
-		ProfileID: row.ID, SessionID: claims.SessionID, Status: api.Status(row.Status),
-		Language: api.Language(row.Language), IsStaff: row.Role == "staff", IsOwner: row.IsOwner,
-	}, err
-}
-
 // Sweep forgets sessions and codes that have expired.
 func (s *Service) Sweep(ctx context.Context) error {
 	return errors.Join(s.queries.DeleteExpiredSessions(ctx, s.clock.Now()), s.queries.DeleteExpiredCodes(ctx, s.clock.Now()))

@@ -4,6 +4,7 @@ package feed
 import (
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"ttc/internal/feature/access"
@@ -12,8 +13,10 @@ import (
 	"ttc/internal/feature/notification"
 	"ttc/internal/feature/points"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/batch"
 	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/page"
 	"ttc/internal/platform/throttle"
 )
 
@@ -34,11 +37,14 @@ type Service struct {
 	queries    *store.Queries
 	throttle   *throttle.Throttle
 	announcing *chore.Chore
+	likes      *batch.Batcher[likeChange, uuid.UUID, bool]
+	firstPages *batch.Batcher[page.Request, uuid.UUID, *commonPage]
 }
 
 // New makes the Service.
 func New(deps Deps) *Service {
 	s := &Service{deps: deps, queries: store.New(deps.Pool), throttle: throttle.New(deps.Pool, deps.Clock)}
+	s.likes, s.firstPages = batch.New(s.changeLikes), batch.New(s.shareFirstPage)
 	s.announcing = deps.Chores.Add("announcements", time.Minute, s.announce)
 	return s
 }
@@ -55,8 +61,8 @@ func (s *Service) Register(r *api.Router) {
 	api.Handle(r, member("createPost", "POST /posts", "Publish a post"), s.createPost)
 	api.Handle(r, member("editPost", "PATCH /posts/{id}", "Edit my post"), s.editPost)
 	api.HandleEmpty(r, member("deletePost", "DELETE /posts/{id}", "Delete my post, with its comments and likes"), s.deletePost)
-	api.HandleEmpty(r, member("likePost", "PUT /posts/{id}/like", "Set my like"), s.like)
-	api.HandleEmpty(r, member("unlikePost", "DELETE /posts/{id}/like", "Clear my like"), s.unlike)
+	api.HandleEmpty(r, member("likePost", "PUT /posts/{id}/like", "Set my like"), s.setLike(true))
+	api.HandleEmpty(r, member("unlikePost", "DELETE /posts/{id}/like", "Clear my like"), s.setLike(false))
 
 	api.Handle(r, member("listComments", "GET /posts/{id}/comments", "List a post's comments, latest first"), s.listComments)
 	api.Handle(r, member("createComment", "POST /posts/{id}/comments", "Comment on a post"), s.createComment)

@@ -140,16 +140,3 @@ func (s *Service) deletePost(ctx context.Context, caller api.Caller, in *api.ByI
 		return q.DeletePost(ctx, post.ID)
 	})
 }
-
-func (s *Service) like(ctx context.Context, caller api.Caller, in *api.ByID) error {
-	today, err := s.deps.Points.Today(ctx, s.deps.Pool)
-	if err == nil {
-		_, err = s.queries.Like(ctx, store.LikeParams{ID: in.ID, ViewerID: caller.ProfileID, Day: today})
-	}
-	return err
-}
-
-func (s *Service) unlike(ctx context.Context, caller api.Caller, in *api.ByID) error {
-	_, err := s.queries.Unlike(ctx, store.UnlikeParams{ID: in.ID, ViewerID: caller.ProfileID})
-	return err
-}

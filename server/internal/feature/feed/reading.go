@@ -2,7 +2,6 @@ package feed
 
 import (
 	"context"
-	"regexp"
 	"time"
 
 	"github.com/google/uuid"
@@ -13,8 +12,6 @@ import (
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/page"
 )
-
-var trigram = regexp.MustCompile(`([\pL\pN]\pM*){3}`)
 
 // Writing is what a post and a comment share.
 type Writing struct {
@@ -82,22 +79,37 @@ func (s *Service) commentOf(row store.GetCommentRow) Comment {
 }
 
 func (s *Service) listPosts(ctx context.Context, caller api.Caller, in *postsRequest) (page.Page[Post], error) {
+	switch {
+	case in.Q != "":
+		return s.searchPosts(ctx, caller.ProfileID, in)
+	case in.Cursor == "":
+		return s.firstPage(ctx, caller.ProfileID, in.Request)
+	}
+	return s.readPosts(ctx, caller.ProfileID, in.Request)
+}
+
+func (s *Service) readPosts(ctx context.Context, viewerID uuid.UUID, in page.Request) (page.Page[Post], error) {
 	before, err := in.Before()
 	if err != nil {
 		return page.Page[Post]{}, err
 	}
-	var rows []store.PostCard
-	if in.Q == "" {
-		rows, err = s.queries.ListPosts(ctx, store.ListPostsParams{
-			ViewerID: caller.ProfileID, BeforeTime: before.Time(), BeforeID: before.ID, RowLimit: in.Fetch(),
-		})
-	} else {
-		rows, err = s.queries.SearchPosts(ctx, store.SearchPostsParams{
-			ViewerID: caller.ProfileID, BeforeTime: before.Time(), BeforeID: before.ID, RowLimit: in.Fetch(),
-			Q: in.Q, HasTrigram: trigram.MatchString(in.Q),
-		})
+	rows, err := s.queries.ListPosts(ctx, store.ListPostsParams{ViewerID: viewerID, BeforeTime: before.Time(), BeforeID: before.ID, RowLimit: in.Fetch()})
+	return page.Of(in, rows, s.postByTime), err
+}
+
+func (s *Service) searchPosts(ctx context.Context, viewerID uuid.UUID, in *postsRequest) (page.Page[Post], error) {
+	before, err := in.Before()
+	if err != nil {
+		return page.Page[Post]{}, err
 	}
-	return page.Of(in.Request, rows, func(row store.PostCard) (Post, page.Key) { return s.postOf(row), page.At(row.CreatedAt, row.ID) }), err
+	rows, err := s.queries.SearchPosts(ctx, store.SearchPostsParams{
+		ViewerID: viewerID, BeforeTime: before.Time(), BeforeID: before.ID, RowLimit: in.Fetch(), Q: in.Q,
+	})
+	return page.Of(in.Request, rows, s.postByTime), err
+}
+
+func (s *Service) postByTime(row store.PostCard) (Post, page.Key) {
+	return s.postOf(row), page.At(row.CreatedAt, row.ID)
 }
 
 func (s *Service) listPinned(ctx context.Context, caller api.Caller, in *page.Request) (page.Page[Post], error) {

@@ -2,12 +2,15 @@ package points
 
 import (
 	"context"
+	"slices"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/points/store"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 )
 
 const leadersShown = 20
@@ -36,35 +39,48 @@ type leaderboardRequest struct {
 	Period string `query:"period" enum:"all,month" default:"all" doc:"The month is the current one in the team's time zone."`
 }
 
-func (s *Service) getLeaderboard(ctx context.Context, caller api.Caller, in *leaderboardRequest) (board Leaderboard, err error) {
+func (s *Service) getLeaderboard(ctx context.Context, caller api.Caller, in *leaderboardRequest) (Leaderboard, error) {
+	return s.boards.Do(ctx, in.Period, caller)
+}
+
+// readBoards ranks once for all who look at the same period together.
+func (s *Service) readBoards(ctx context.Context, period string, viewers []api.Caller) (boards []Leaderboard, err error) {
 	day := allTime
-	if in.Period == "month" {
+	if period == "month" {
 		if day, err = s.Today(ctx, s.deps.Pool); err != nil {
-			return board, err
+			return nil, err
 		}
 	}
-	rows, err := s.queries.ListLeaders(ctx, store.ListLeadersParams{ViewerID: caller.ProfileID, Day: day, RowLimit: leadersShown})
+	viewerIDs := db.Convert(viewers, func(viewer api.Caller) uuid.UUID { return viewer.ProfileID })
+	rows, err := s.queries.ListLeaders(ctx, store.ListLeadersParams{ViewerIds: viewerIDs, Day: day, RowLimit: leadersShown})
 	if err != nil {
-		return board, err
+		return nil, err
 	}
-	board.Items = make([]Leader, len(rows))
+	leaders := s.rank(rows)
+	ranks, err := s.queries.ListRanks(ctx, store.ListRanksParams{ProfileIds: viewerIDs, Day: day})
+	for i, mine := range ranks {
+		board := Leaderboard{Items: slices.Clone(leaders)}
+		for place, row := range rows {
+			if slices.Contains(row.UnseenBy, viewerIDs[i]) {
+				board.Items[place].Member = access.Person{}
+			}
+		}
+		if !viewers[i].IsStaff {
+			board.Mine = Score{mine.Rank, mine.Points}
+		}
+		boards = append(boards, board)
+	}
+	return boards, err
+}
+
+func (s *Service) rank(rows []store.ListLeadersRow) []Leader {
+	leaders := make([]Leader, len(rows))
 	var score Score
 	for i, row := range rows {
 		if row.Points != score.Points {
 			score = Score{int32(i + 1), row.Points}
 		}
-		board.Items[i].Score = score
-		if row.DisplayName != "" {
-			board.Items[i].Member = s.deps.Access.PersonOf(row.ProfileID, row.DisplayName, row.AvatarKey, "")
-		}
-		if row.ProfileID == caller.ProfileID {
-			board.Mine = score
-		}
+		leaders[i] = Leader{score, s.deps.Access.PersonOf(row.ID, row.DisplayName, row.AvatarKey, "")}
 	}
-	if caller.IsStaff || board.Mine.Rank > 0 {
-		return board, nil
-	}
-	mine, err := s.queries.GetRank(ctx, store.GetRankParams{ProfileID: caller.ProfileID, Day: day})
-	board.Mine = Score{mine.Rank, mine.Points}
-	return board, err
+	return leaders
 }

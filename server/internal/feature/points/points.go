@@ -11,6 +11,7 @@ import (
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/points/store"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/batch"
 	"ttc/internal/platform/clock"
 )
 
@@ -32,12 +33,15 @@ type Deps struct {
 type Service struct {
 	deps    Deps
 	queries *store.Queries
+	boards  *batch.Batcher[string, api.Caller, Leaderboard]
 	zone    atomic.Pointer[time.Location]
 }
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	return &Service{deps: deps, queries: store.New(deps.Pool)}
+	s := &Service{deps: deps, queries: store.New(deps.Pool)}
+	s.boards = batch.New(s.readBoards)
+	return s
 }
 
 // Register adds the operations.

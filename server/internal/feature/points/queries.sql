@@ -20,25 +20,31 @@ UPDATE point_events SET live = @live WHERE cause_id = ANY(@post_ids::uuid[]) AND
 DELETE FROM point_events WHERE cause_id = @post_id AND reason IN ('post', 'like');
 
 -- name: ListLeaders :many
-SELECT top.profile_id, top.points, coalesce(p.display_name, '') AS display_name, coalesce(p.avatar_key, '') AS avatar_key
+WITH viewer AS MATERIALIZED (SELECT asked.id, s.blocked::uuid[] AS blocked, s.shunned::uuid[] AS shunned FROM unnest(@viewer_ids::uuid[]) asked(id), sight(asked.id) s)
+SELECT p.id, top.points, p.display_name, coalesce(p.avatar_key, '') AS avatar_key,
+  ARRAY(SELECT v.id FROM viewer v WHERE NOT can_see(v.id, v.blocked, v.shunned, p.id, p.id, p.visibility))::uuid[] AS unseen_by
 FROM (
   SELECT s.profile_id, s.points FROM point_scores s
   WHERE s.period = period_of(@day::date) AND s.points > 0 AND s.profile_id <> ALL(ARRAY(SELECT u.id FROM unranked_profiles u))
   ORDER BY s.points DESC, s.profile_id LIMIT @row_limit
 ) top
-LEFT JOIN LATERAL (SELECT v.display_name, v.avatar_key FROM visible_profiles(@viewer_id) v WHERE v.id = top.profile_id LIMIT 1) p ON true
+JOIN LATERAL (SELECT v.id, v.display_name, v.avatar_key, v.visibility FROM profiles v WHERE v.id = top.profile_id LIMIT 1) p ON true
 ORDER BY top.points DESC, top.profile_id;
 
--- Counting everyone ahead and taking away the few unranked needs no look at each one's profile.
--- name: GetRank :one
-SELECT mine.points, (1
-  + (SELECT count(*) FROM point_scores s WHERE s.period = period_of(@day::date) AND s.points > mine.points)
-  - (SELECT count(*) FROM unnest(ARRAY(SELECT u.id FROM unranked_profiles u)) unranked
-     WHERE (SELECT s.points FROM point_scores s WHERE s.profile_id = unranked AND s.period = period_of(@day::date)) > mine.points)
-)::int AS rank
-FROM (
-  SELECT coalesce(max(s.points), 0)::int AS points FROM point_scores s WHERE s.profile_id = @profile_id AND s.period = period_of(@day::date)
-) mine;
+-- Each counts only those between them and the next better of the people asked for, so all share one walk of the index.
+-- Counting everyone and taking away the few unranked needs no look at each one's profile.
+-- name: ListRanks :many
+WITH asked AS MATERIALIZED (
+  SELECT a.place, coalesce((SELECT s.points FROM point_scores s WHERE s.profile_id = a.id AND s.period = period_of(@day::date)), 0) AS points
+  FROM unnest(@profile_ids::uuid[]) WITH ORDINALITY AS a(id, place)
+), unranked AS MATERIALIZED (
+  SELECT (SELECT s.points FROM point_scores s WHERE s.profile_id = u.id AND s.period = period_of(@day::date)) AS points FROM unranked_profiles u
+)
+SELECT mine.points::int AS points, (1 - (SELECT count(*) FROM unranked u WHERE u.points > mine.points) + sum((
+  SELECT count(*) FROM point_scores s WHERE s.period = period_of(@day::date) AND s.points > mine.points AND s.points <= mine.next_better
+)) OVER (ORDER BY mine.points DESC))::int AS rank
+FROM (SELECT a.place, a.points, lag(a.points, 1, 2147483647) OVER (ORDER BY a.points DESC) AS next_better FROM asked a) mine
+ORDER BY mine.place;
 
 -- name: ListDays :many
 SELECT d.day, (

@@ -2,12 +2,16 @@
 package throttle
 
 import (
+	"bytes"
 	"context"
 	"crypto/sha256"
+	"slices"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"ttc/internal/platform/batch"
 	"ttc/internal/platform/clock"
-	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/throttle/store"
 )
@@ -21,21 +25,41 @@ type Limit struct {
 
 // Throttle enforces limits.
 type Throttle struct {
-	queries *store.Queries
-	clock   clock.Clock
+	queries  *store.Queries
+	clock    clock.Clock
+	attempts *batch.Batcher[Limit, []byte, store.Throttle]
 }
 
 // New makes a Throttle.
-func New(conn db.Conn, clock clock.Clock) *Throttle { return &Throttle{store.New(conn), clock} }
+func New(pool *pgxpool.Pool, clock clock.Clock) *Throttle {
+	t := &Throttle{queries: store.New(pool), clock: clock}
+	t.attempts = batch.New(t.count)
+	return t
+}
 
 // Take counts one attempt by subject, and answers fault.RateLimited past the limit.
 func (t *Throttle) Take(ctx context.Context, limit Limit, subject string) error {
-	now := t.clock.Now()
-	row, err := t.queries.Count(ctx, store.CountParams{Key: limit.key(subject), Now: now, ResetsAt: now.Add(limit.Window)})
+	row, err := t.attempts.Do(ctx, limit, limit.key(subject))
 	if err == nil && row.Hits > limit.Max {
-		return fault.RateLimited(row.ResetsAt.Sub(now))
+		return fault.RateLimited(row.ResetsAt.Sub(t.clock.Now()))
 	}
 	return err
+}
+
+// count gives each attempt its own number, also where one subject made several.
+func (t *Throttle) count(ctx context.Context, limit Limit, keys [][]byte) ([]store.Throttle, error) {
+	now := t.clock.Now()
+	totals, err := t.queries.Count(ctx, store.CountParams{Keys: keys, Now: now, ResetsAt: now.Add(limit.Window)})
+	if err != nil {
+		return nil, err
+	}
+	attempts := make([]store.Throttle, len(keys))
+	for i, key := range slices.Backward(keys) {
+		total := &totals[slices.IndexFunc(totals, func(row store.Throttle) bool { return bytes.Equal(row.Key, key) })]
+		attempts[i] = *total
+		total.Hits--
+	}
+	return attempts, nil
 }
 
 // Refund gives back an attempt that succeeded. Counting first keeps parallel guesses within the limit.

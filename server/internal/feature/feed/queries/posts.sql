@@ -22,24 +22,25 @@ UPDATE posts SET visibility = @visibility::text WHERE id = ANY(@ids::uuid[]);
 -- name: LockPostsBy :many
 SELECT id FROM posts WHERE author_id = @author_id AND visibility <> 'hidden' ORDER BY id FOR NO KEY UPDATE;
 
--- name: Like :one
-WITH post AS (
-  SELECT p.id FROM posts p
-  WHERE p.id = @id AND p.visibility = 'shown' AND EXISTS (SELECT FROM visible_posts(@viewer_id) v WHERE v.id = @id)
-  FOR NO KEY UPDATE
+-- name: Like :many
+WITH viewer AS (
+  SELECT member.id FROM unnest(@member_ids::uuid[]) member(id)
+  WHERE EXISTS (SELECT FROM posts p WHERE p.id = @id AND p.visibility = 'shown' FOR NO KEY UPDATE)
+    AND (SELECT true FROM visible_posts(member.id) v WHERE v.id = @id)
 ), liked AS (
-  INSERT INTO likes (post_id, profile_id, day) SELECT post.id, @viewer_id, @day FROM post ON CONFLICT DO NOTHING
+  INSERT INTO likes (post_id, profile_id, day) SELECT @id, viewer.id, @day FROM viewer ON CONFLICT DO NOTHING
 )
-SELECT post.id FROM post;
+SELECT viewer.id::uuid FROM viewer;
 
--- name: Unlike :one
-WITH post AS (
-  SELECT p.id FROM posts p WHERE p.id = @id AND EXISTS (SELECT FROM visible_posts(@viewer_id) v WHERE v.id = @id)
-  FOR NO KEY UPDATE
+-- name: Unlike :many
+WITH viewer AS (
+  SELECT member.id FROM unnest(@member_ids::uuid[]) member(id)
+  WHERE EXISTS (SELECT FROM posts p WHERE p.id = @id FOR NO KEY UPDATE)
+    AND (SELECT true FROM visible_posts(member.id) v WHERE v.id = @id)
 ), unliked AS (
-  DELETE FROM likes l WHERE l.post_id = (SELECT post.id FROM post) AND l.profile_id = @viewer_id
+  DELETE FROM likes l WHERE l.post_id = @id AND l.profile_id = ANY(ARRAY(SELECT viewer.id FROM viewer))
 )
-SELECT post.id FROM post;
+SELECT viewer.id::uuid FROM viewer;
 
 -- name: Pin :execrows
 UPDATE posts p SET announcement = true, pinned_at = coalesce(p.pinned_at, @now::timestamptz)

@@ -3,28 +3,22 @@ SELECT p.* FROM post_cards(@viewer_id) p
 WHERE (p.created_at, p.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY p.created_at DESC, p.id DESC LIMIT @row_limit;
 
--- A common word fills the page from the latest posts. Only when it doesn't are all matches read, through the trigram index.
--- A text without a trigram would read that whole index, so it goes on through the posts instead.
+-- Those for whom post_cards gives what it gives for nobody, likes aside. No like is older than its post, in any time zone.
+-- name: ListCommonViewers :many
+SELECT viewer.place::int AS place, ARRAY(
+  SELECT l.post_id FROM likes l
+  WHERE l.profile_id = viewer.id AND l.day >= (@oldest::timestamptz)::date - 2 AND (l.post_id = ANY(@post_ids::uuid[])) IS TRUE
+)::uuid[] AS liked_ids
+FROM unnest(@viewer_ids::uuid[]) WITH ORDINALITY AS viewer(id, place), sight(viewer.id) s
+WHERE s.blocked = '{}' AND s.shunned = '{}' AND NOT EXISTS (
+  SELECT FROM posts p WHERE p.author_id = viewer.id AND p.visibility <> 'shown'
+  UNION ALL SELECT FROM comments c WHERE c.author_id = viewer.id AND c.visibility <> 'shown'
+  UNION ALL SELECT FROM profiles a WHERE a.id = viewer.id AND a.visibility <> 'shown'
+);
+
 -- name: SearchPosts :many
 SELECT p.* FROM post_cards(@viewer_id) p
-WHERE p.id = ANY(coalesce(
-  (SELECT coalesce(array_agg(found.id), '{}') FROM (
-    SELECT latest.id FROM (
-      SELECT v.id, v.created_at, v.search_text FROM visible_posts(@viewer_id) v
-      WHERE (v.created_at, v.id) < (@before_time::timestamptz, @before_id::uuid)
-      ORDER BY v.created_at DESC, v.id DESC LIMIT CASE WHEN @has_trigram::boolean THEN 20 * @row_limit::int END
-    ) latest
-    WHERE latest.search_text LIKE (SELECT containing(@q::text))
-    ORDER BY latest.created_at DESC, latest.id DESC LIMIT @row_limit::int
-  ) found HAVING count(*) = @row_limit::int OR NOT @has_trigram::boolean),
-  ARRAY(
-    SELECT matching.id FROM (
-      SELECT v.id, v.created_at FROM visible_posts(@viewer_id) v WHERE v.search_text LIKE (SELECT containing(@q::text)) OFFSET 0
-    ) matching
-    WHERE (matching.created_at, matching.id) < (@before_time::timestamptz, @before_id::uuid)
-    ORDER BY matching.created_at DESC, matching.id DESC LIMIT @row_limit::int
-  )
-))
+WHERE p.id = ANY((SELECT find_posts(@viewer_id, @q::text, @before_time::timestamptz, @before_id::uuid, @row_limit::int))::uuid[])
 ORDER BY p.created_at DESC, p.id DESC;
 
 -- name: ListPinned :many
