@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext, type BrowserContextOptions, 
 import { useProjectEnvironment } from '../../scripts/lib/environment.ts';
 import { webDir } from '../../scripts/lib/paths.ts';
 import { startScratchServer, type Server } from '../../scripts/lib/server-process.ts';
-import { type Person, Team } from './team.ts';
+import { Team } from './team.ts';
 
 interface WorkerFixtures {
   /** One real server for each worker. Its tests share it, so each makes its own people and courses. */
@@ -43,24 +43,3 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
-
-/** Leaves the page's browser as this person's sign-in would, without the form: the cookie and the remembered account. */
-export async function signInByCookie(page: Page, { id, email, password, api }: Person) {
-  await expect(
-    await page.request.post(`${api.origin}/auth/signin`, { data: { email, password, useCookie: true } }),
-  ).toBeOK();
-  await page.goto(`${api.origin}/healthz`);
-  await page.evaluate(
-    (profileId) =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onupgradeneeded = () => opening.result.createObjectStore('keyval');
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction('keyval', 'readwrite');
-          writing.objectStore('keyval').put(profileId, 'account');
-          writing.oncomplete = resolve;
-        };
-      }),
-    id,
-  );
-}

@@ -1,7 +1,8 @@
 export { expect } from '@playwright/test';
 export { Api, PASSWORD } from '../../scripts/lib/api.ts';
 export { samplePhoto, sampleVideo } from '../../scripts/lib/sample-files.ts';
-export { signInByCookie, test } from './fixtures.ts';
+export { signInByCookie } from './cookie.ts';
+export { test } from './fixtures.ts';
 export { button, field, link, open, shown } from './pages.ts';
 export { quizOf, Team, type Person } from './team.ts';
 

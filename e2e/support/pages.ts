@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { signInByCookie } from './fixtures.ts';
+import { signInByCookie } from './cookie.ts';
 import type { Person } from './team.ts';
 
 // Other tabs, and screens further down the stack, stay in the page. Each locator keeps to what is in front.
