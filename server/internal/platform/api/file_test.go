@@ -14,10 +14,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/metrics"
 )
 
 func serve(t *testing.T, register func(*api.Router)) *httptest.Server {
-	mux := api.NewMux(slog.New(slog.DiscardHandler), false)
+	mux := api.NewMux(api.Front{Log: slog.New(slog.DiscardHandler), Metrics: metrics.New(nil, nil)})
 	register(api.NewRouter(mux, nil))
 	server := httptest.NewUnstartedServer(mux)
 	server.Config.ReadTimeout, server.Config.WriteTimeout = 200*time.Millisecond, 200*time.Millisecond
