@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import { rmSync, statfsSync } from 'node:fs';
-import { appendFile } from 'node:fs/promises';
+import { rmSync, statfsSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { run } from '../lib/run.ts';
 import { audit } from './support/audit.ts';
 import { Instance } from './support/instance.ts';
 import { Load } from './support/load.ts';
@@ -16,9 +16,13 @@ const skip = !disk && 'this system lets no process mount a small disk of its own
 
 test('a full disk loses nothing, and the server goes on by itself once there is room', { skip }, async (t) => {
   const filler = path.join(disk, 'filler');
-  const chunk = Buffer.alloc(32 << 20);
   async function fill() {
-    while (statfsSync(disk).bavail > 0) await appendFile(filler, chunk).catch(() => undefined);
+    for (let room; (room = statfsSync(disk)).bavail > 0;) {
+      const size = (statSync(filler, { throwIfNoEntry: false })?.size ?? 0) + Math.ceil(room.bavail * 0.9) * room.bsize;
+      await run('fallocate', ['-l', String(size), filler], { env: { LC_ALL: 'C' } }).catch((error) =>
+        assert.match(error.message, /No space/),
+      );
+    }
   }
   await using server = await (await Instance.create([], scratchDir(disk))).start();
   const { url } = server.postgres;

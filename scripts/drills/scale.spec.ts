@@ -6,8 +6,10 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Api } from '../lib/api.ts';
+import { addVideo } from '../lib/lesson-video.ts';
 import { startPushStandIn } from '../lib/push-stand-in.ts';
 import { which } from '../lib/run.ts';
+import { sampleVideo } from '../lib/sample-files.ts';
 import { audit } from './support/audit.ts';
 import { Instance } from './support/instance.ts';
 import { Load } from './support/load.ts';
@@ -149,6 +151,19 @@ describe('two instances on an external Postgres and SeaweedFS', { skip }, () => 
       assert.ok(buffer.equals(await read({})), 'whole, although the bucket hung up');
     }
     for (const { dataDir } of [first, second]) assert.deepEqual(globSync('files/*', { cwd: dataDir }), []);
+  });
+
+  test('a video goes through the bucket, and plays from either', async () => {
+    const [course] = (await load.owner.call('listCourses', {})).items;
+    const [{ id }] = (await load.owner.call('getCourse', { id: course.id })).lessons;
+    await addVideo(load.owner, id, await sampleVideo(1));
+    for (const instance of [first, second]) {
+      const { videoUrl } = await at(instance, load.owner).call('getLesson', { id });
+      const response = await fetch(videoUrl.replace(balancer.origin, instance.origin), {
+        headers: { Range: 'bytes=4-7' },
+      });
+      assert.equal(await response.text(), 'ftyp');
+    }
   });
 
   test('one instance dies and Postgres restarts under load', async (t) => {

@@ -37,7 +37,6 @@ func (f storageFlags) open(ctx context.Context, config *app.Config) (dir *datadi
 	if err := pairing.Pair(ctx, config.Pool, config.Secret, config.Files, f.Adopt); err != nil {
 		return nil, s.close, s.explainPairing(err)
 	}
-	config.Video.Scratch = blob.Disk{Dir: filepath.Join(s.dir.Path, "video-scratch"), Reserve: diskReserve}
 	return s.dir, s.close, s.checkPairing(ctx)
 }
 
@@ -86,6 +85,7 @@ func (s *storage) connect(ctx context.Context, options datadir.Options) error {
 	}
 	s.closers = append(s.closers, s.dir.Close)
 	s.config.Secret, s.config.Files, s.config.Backups = s.dir.Secret, places.files, places.backups
+	s.config.Video.Scratch = blob.Disk{Dir: filepath.Join(s.dir.Path, "video-scratch"), Reserve: diskReserve}
 	url, err := s.startDatabase(ctx)
 	if err != nil {
 		return err
