@@ -93,11 +93,11 @@ test('an applicant deletes their account from the public address, in Arabic', as
 test('the owner issues a reset code, and hands the team over', async ({ page, emptyServer, anotherPage }) => {
   const team = await Team.create(emptyServer);
   const [applicant, heir] = await Promise.all([team.applicant(), team.member()]);
-  await open(page, team.owner, '/settings');
-  await button(page, 'Password reset code').click();
+  await open(page, team.owner, '/staff/members');
   await page.getByRole('searchbox').fill(applicant.email);
   await expect(shown(page, heir.email)).toBeHidden();
   await shown(page, applicant.email).click();
+  await button(page, 'Password reset code').click();
   await fill(page, { 'Your password': team.owner.password }, 'Issue the code');
   const code = await shown(page, CODE).innerText();
 
@@ -112,7 +112,11 @@ test('the owner issues a reset code, and hands the team over', async ({ page, em
   await expect(button(page, 'Continue')).toBeDisabled();
   await button(page, 'Hand over the team').click();
   await shown(page, heir.email).click();
-  await fill(page, { 'Your password': team.owner.password }, 'Hand over the team');
+  await button(page, 'Hand over the team').click();
+  await field(page, 'Your password').fill(team.owner.password);
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'is now the owner')).toBeVisible();
+  await page.goto(`${emptyServer.origin}/app/delete-account`);
   await expect(button(page, 'Continue')).toBeEnabled();
   expect((await heir.api.call('getMe', {})).isOwner).toBe(true);
 });

@@ -88,9 +88,11 @@ test('the invite link fills in the code, and staff move a member', async ({ page
 
   await open(guest, team.owner, `/members/${moved.id}`);
   await button(guest, 'Profile options').click();
+  await button(guest, 'Manage this member').click();
   await button(guest, 'Change sponsor').click();
-  await guest.getByRole('searchbox').fill('ines inv');
-  await shown(guest, 'Inès Inviter').click();
-  await button(guest, 'Change sponsor').click();
+  const sheet = guest.getByRole('dialog');
+  await sheet.getByRole('searchbox').fill('ines inv');
+  await sheet.getByText('Inès Inviter').click();
+  await sheet.getByRole('button', { name: 'Change sponsor' }).click();
   await expect.poll(async () => (await sponsor.api.call('getMyTeam', {})).size).toBe(1);
 });

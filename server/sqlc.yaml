@@ -95,6 +95,22 @@ sql:
     gen: { go: { <<: *go, out: internal/feature/account/store } }
   - engine: postgresql
     schema: migrations
+    queries: internal/feature/audit/queries
+    gen: { go: { <<: *go, out: internal/feature/audit/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/roster/queries
+    gen: { go: { <<: *go, out: internal/feature/roster/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/invitation/queries
+    gen: { go: { <<: *go, out: internal/feature/invitation/store } }
+  - engine: postgresql
+    schema: migrations
+    queries: internal/feature/dashboard/queries
+    gen: { go: { <<: *go, out: internal/feature/dashboard/store } }
+  - engine: postgresql
+    schema: migrations
     queries: internal/feature/push/queries
     gen: { go: { <<: *go, out: internal/feature/push/store } }
   - engine: postgresql

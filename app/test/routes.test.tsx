@@ -66,6 +66,9 @@ beforeAll(async () => {
     note: 'Met at the fair',
   });
   const thread = await conversation(leader, zoe, 'See you on Tuesday');
+  await owner.call('importMembers', { body: Buffer.from('Name,Email\nIvo Invited,ivo@team.example') });
+  const [invitation] = (await owner.call('listInvitations', { q: 'ivo@' })).items;
+  world.link = { token: (await owner.call('showInvitationLink', { id: invitation.id })).url.split('#')[1] };
 
   Object.assign(world, { owner, leader, zoe, pending, quiz, work, done, certificate, post, event, folder, contact });
   Object.assign(world, { thread: { id: thread }, decision: { id: decision } });
@@ -85,6 +88,7 @@ const expected = {
   '/calendar': ['zoe', 'Monthly call', undefined, '?month=2097-03'],
   '/certificates': ['zoe', 'First steps'],
   '/certificates/[id]': ['zoe', 'Zoé Martin', 'done'],
+  '/claim': ['nobody', /Welcome, .?Ivo Invited/, 'link', '#[token]'],
   '/community': ['zoe', 'Ten orders this week'],
   '/community/leaderboard': ['zoe', /Zoé Martin/],
   '/community/members': ['zoe', 'Lina Leader'],
@@ -116,22 +120,25 @@ const expected = {
   '/sign-in': ['nobody', 'Password'],
   '/sign-up': ['nobody', 'Create my account'],
   '/staff/approvals': ['owner', 'Nour Newcomer'],
+  '/staff/audit': ['owner', /^By .?Nadia/],
   '/staff/board': ['owner', /^Scripts/],
   '/staff/board/[id]': ['owner', 'Price list', 'folder'],
   '/staff/courses': ['owner', 'Opening a call'],
   '/staff/courses/[id]': ['owner', 'Listen first', 'quiz'],
+  '/staff/dashboard': ['owner', /lesson by lesson/],
   '/staff/decisions': ['owner', /Mind the rules/],
   '/staff/events/[id]': ['owner', { value: 'Monthly call' }, 'event'],
   '/staff/events/[id]/bookings': ['owner', 'Zoé Martin', 'event'],
   '/staff/events/new': ['owner', 'Title'],
   '/staff/grading': ['owner', /Zoé Martin/],
+  '/staff/import': ['owner', 'Check the preview'],
+  '/staff/invitations': ['owner', 'Ivo Invited'],
   '/staff/lessons/[id]': ['owner', { value: 'Listen first' }, 'quizLesson'],
   '/staff/levels': ['owner', { value: /^[1-9]\d+$/ }],
-  '/staff/owner': ['owner', 'Lina Leader'],
+  '/staff/members': ['owner', /@team.example/],
   '/staff/reports': ['owner', /Buy my other product/],
-  '/staff/reset-code': ['owner', 'Lina Leader'],
   '/staff/safety': ['owner', { value: /income/i }],
-  '/staff/sponsor/[id]': ['owner', /Lina Leader/, 'zoe'],
+  '/staff/team': ['owner', { value: 'Team Horizon' }],
   '/tasks': ['zoe', 'Call the supplier'],
   '/team': ['leader', /Zoé Martin/],
   '/team/[id]': ['leader', 'Prefers mornings', 'zoe'],
@@ -149,7 +156,7 @@ test('every route of the folder is listed here', () => {
 
 test.each(Object.entries(expected))('%s', async (route, [who, content, subject, ending = '']) => {
   if (who !== 'nobody') await signIn(world[who]);
-  await launch(route.replace(/\[(\w+)]/, (_, name) => world[subject][name]) + ending);
+  await launch((route + ending).replace(/\[(\w+)]/, (_, name) => world[subject][name]));
   await waitFor(async () => {
     await layOut();
     const found = content.value ? screen.queryAllByDisplayValue(content.value) : screen.queryAllByText(content);

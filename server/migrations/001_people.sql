@@ -74,7 +74,10 @@ CREATE INDEX ON sessions (account_id);
 CREATE TABLE team (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
   name text NOT NULL,
-  time_zone text NOT NULL
+  time_zone text NOT NULL,
+  accent text NOT NULL DEFAULT '',
+  logo_key text NOT NULL DEFAULT '',
+  contact text NOT NULL DEFAULT ''
 );
 
 -- A language without a row has the texts that ship with the server.

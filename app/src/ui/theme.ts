@@ -3,7 +3,10 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { palettes, wideFrom } from './tokens';
 
-export const useColors = () => palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+/** The app provides the team's own. */
+export const PalettesContext = createContext(palettes);
+
+export const useColors = () => use(PalettesContext)[useColorScheme() === 'dark' ? 'dark' : 'light'];
 
 export const useIsWide = () => useWindowDimensions().width >= wideFrom;
 

@@ -5,8 +5,6 @@ import (
 	"maps"
 	"sync/atomic"
 
-	"github.com/stretchr/testify/require"
-
 	"ttc/internal/feature/auth"
 )
 
@@ -71,7 +69,7 @@ func (e *Env) Member(changes ...JSON) *Client {
 func (e *Env) Staff(changes ...JSON) *Client {
 	e.t.Helper()
 	person := e.Member(changes...)
-	require.NoError(e.t, e.Members.GrantStaff(e.t.Context(), person.ID))
+	e.Owner().Put("/staff/members/"+person.ID.String()+"/role", JSON{"role": "staff"}).OK()
 	return person
 }
 

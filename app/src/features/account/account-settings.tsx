@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Crown from 'lucide-react-native/icons/crown';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Palette from 'lucide-react-native/icons/palette';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { useI18n } from '@/core/i18n';
-import { useRead } from '@/core/queries';
 import { useMe } from '@/core/session/me';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -44,15 +43,12 @@ export function AccountSettings() {
 
 function OwnerSettings() {
   const { t } = useI18n();
-  const issuesCodes = useRead('getRecovery', {}).data?.byMail === false;
   return (
     <>
       <Text variant="heading">{t('owner.title')}</Text>
       <Card flush>
-        {issuesCodes && (
-          <ListRow icon={LifeBuoy} title={t('resetCode.title')} onPress={() => router.push('/staff/reset-code')} />
-        )}
-        <ListRow icon={Crown} title={t('handOver.title')} onPress={() => router.push('/staff/owner')} />
+        <ListRow icon={Palette} title={t('identity.title')} onPress={() => router.push('/staff/team')} />
+        <ListRow icon={Crown} title={t('handOver.title')} onPress={() => router.push('/staff/members?handOver=1')} />
       </Card>
     </>
   );

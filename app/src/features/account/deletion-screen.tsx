@@ -49,7 +49,7 @@ export function DeletionScreen() {
 function Steps({ me }: { me: Me }) {
   const { t } = useI18n();
   const [step, setStep] = useState(1);
-  const handOver = { label: t('handOver.title'), onPress: () => router.push('/staff/owner') };
+  const handOver = { label: t('handOver.title'), onPress: () => router.push('/staff/members?handOver=1') };
   return (
     <>
       <Text role="status" variant="label" tone="muted">

@@ -4,7 +4,7 @@ import { useAtomValue } from 'jotai';
 import { useI18n } from '@/core/i18n';
 import { useTeam } from '@/core/session/me';
 import { wasSignedOutAtom } from '@/core/session/session';
-import { LanguageChoice } from '@/features/member';
+import { LanguageChoice, useTeamHeader } from '@/features/member';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -17,7 +17,7 @@ export function WelcomeScreen() {
   const team = useTeam();
   const wasSignedOut = useAtomValue(wasSignedOutAtom);
   return (
-    <SignedOutScreen title={team?.ready ? team.name : t('auth.appName')}>
+    <SignedOutScreen {...useTeamHeader()}>
       <Summit />
       <Text variant="display" center>
         {t('auth.motto')}

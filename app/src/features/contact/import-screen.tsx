@@ -5,48 +5,26 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Table from 'lucide-react-native/icons/table';
 import Upload from 'lucide-react-native/icons/upload';
 
-import { ApiError, call, hasCode } from '@/core/api';
-import { describeError, isolate, useI18n } from '@/core/i18n';
-import { describeFieldError } from '@/core/i18n/errors';
-import { translate } from '@/core/i18n/language';
+import { call } from '@/core/api';
+import { isolate, useI18n } from '@/core/i18n';
+import { chooseList, describeRefusal, readList } from '@/core/list-file';
 import { useIsOnline } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
-import { pickDocuments, type PickedDocument, readDocument } from '@/platform/documents';
+import type { PickedDocument } from '@/platform/documents';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { showToast } from '@/ui/toast';
 
 import { ImportRemarks, ImportResult } from './import-result';
 
-// The server's limit. Checking it here saves sending the file.
-const maxBytes = 20 << 20;
-
-async function importFile(file: PickedDocument) {
-  if (file.size > maxBytes) throw new ApiError({ code: 'too_large' });
-  return call('importContacts', { body: await readDocument(file) });
-}
-
-function describeRefusal(error: unknown) {
-  if (hasCode(error, 'too_large')) return translate('import.tooLarge');
-  const fault = error instanceof ApiError ? error.fields[0] : undefined;
-  if (!fault) return describeError(error);
-  return translate('import.stopped', { line: fault.field.replace('line.', ''), cause: describeFieldError(fault.code) });
-}
+const importFile = async (file: PickedDocument) => call('importContacts', { body: await readList(file) });
 
 export function ImportScreen() {
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const run = useMutation({ mutationFn: importFile });
-
-  // Of any type, since phones and mail programs label vCard and CSV in many ways.
-  const choose = () =>
-    void pickDocuments({}).then(
-      ([file]) => file && run.mutate(file),
-      (error: unknown) => showToast(describeError(error), 'danger'),
-    );
 
   return (
     <Screen title={t('contact.import')} back="/contacts">
@@ -74,7 +52,7 @@ export function ImportScreen() {
         label={t(run.data ? 'import.another' : 'import.choose')}
         busy={run.isPending}
         disabled={!isOnline}
-        onPress={choose}
+        onPress={() => chooseList(run.mutate)}
       />
       {run.data && <ImportRemarks result={run.data} />}
     </Screen>

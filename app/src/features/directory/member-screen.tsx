@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Network from 'lucide-react-native/icons/network';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trophy from 'lucide-react-native/icons/trophy';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import { View } from 'react-native';
 
 import { useI18n } from '@/core/i18n';
@@ -36,7 +36,7 @@ export function MemberScreen() {
     ? safetyActions({ kind: 'profile', id, author: query.data, onGone: () => goBack(directory) })
     : [];
   if (query.data && me?.role === 'staff')
-    items.push({ label: t('sponsor.change'), icon: Network, onPress: () => router.push(`/staff/sponsor/${id}`) });
+    items.push({ label: t('roster.manage'), icon: UserCog, onPress: () => router.push(`/staff/members?id=${id}`) });
 
   return (
     <Screen

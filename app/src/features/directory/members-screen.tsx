@@ -1,12 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { call, type ListedMember } from '@/core/api';
-import { isolate, useI18n } from '@/core/i18n';
-import { usePages, useRead, useWrite } from '@/core/queries';
-import { type FrameProps, goBack } from '@/core/screens/frame';
+import type { ListedMember } from '@/core/api';
+import { useI18n } from '@/core/i18n';
+import { usePages } from '@/core/queries';
+import type { FrameProps } from '@/core/screens/frame';
 import { ListScreen } from '@/core/screens/list-screen';
 import { useMe } from '@/core/session/me';
 import { useStartChat } from '@/features/chat';
@@ -14,11 +13,9 @@ import { CommunityTabs, openProfile } from '@/features/community';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
-import { showToast } from '@/ui/toast';
 
 interface MemberListProps extends Pick<FrameProps, 'title' | 'back'> {
   header?: ReactNode;
@@ -77,33 +74,6 @@ export function NewMessageScreen() {
       back="/messages"
       without={useMe()?.id}
       onChoose={({ id }) => starting.mutate(id)}
-    />
-  );
-}
-
-export function SponsorScreen() {
-  const { t } = useI18n();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const name = isolate(useRead('getMember', { id }).data?.displayName ?? '');
-  const moving = useWrite(
-    (sponsorId: string) => call('changeSponsor', { id, body: { sponsorId } }),
-    () => {
-      showToast(t('common.saved'));
-      goBack(`/members/${id}`);
-    },
-  );
-
-  async function choose({ id: sponsorId, displayName = '' }: ListedMember) {
-    const message = t('sponsor.effect', { name, sponsor: isolate(displayName) });
-    if (await confirm({ title: t('sponsor.change'), message, action: t('sponsor.change') })) moving.mutate(sponsorId);
-  }
-
-  return (
-    <MemberList
-      title={t('sponsor.change')}
-      back={`/members/${id}`}
-      without={id}
-      onChoose={(member) => void choose(member)}
     />
   );
 }

@@ -6,12 +6,13 @@ import { isolate, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
-import { useMe } from '@/core/session/me';
+import { useMe, useTeam } from '@/core/session/me';
 import { EventCard } from '@/features/calendar';
 import { CertificateRow } from '@/features/course';
 import { useToday } from '@/features/due';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Logo } from '@/ui/logo';
 import { Text } from '@/ui/text';
 import { cx, useIsWide } from '@/ui/theme';
 
@@ -26,8 +27,13 @@ export function HomeScreen() {
   const me = useMe();
   const query = useRead('getHome', { today: useToday() });
   const isWide = useIsWide();
+  const logoUrl = useTeam()?.logoUrl;
   return (
-    <Screen title={t('home.greeting', { name: isolate(me?.displayName ?? '') })} width="wide">
+    <Screen
+      title={t('home.greeting', { name: isolate(me?.displayName ?? '') })}
+      leading={!isWide && logoUrl && <Logo url={logoUrl} />}
+      width="wide"
+    >
       {me?.role === 'staff' && <StaffQueues />}
       <Loaded query={query}>
         {(home) => (

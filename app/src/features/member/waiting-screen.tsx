@@ -9,7 +9,6 @@ import type { Me } from '@/core/api';
 import { isolate, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
-import { useTeam } from '@/core/session/me';
 import { AccountSettings } from '@/features/account';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -21,12 +20,11 @@ import { LanguageChoice } from './components/language-choice';
 import { RulesText } from './components/rules-text';
 import { SignOutButton } from './components/sign-out-button';
 import { SignedIn } from './components/signed-in';
+import { useTeamHeader } from './components/team-header';
 
 export function WaitingScreen() {
-  const { t } = useI18n();
-  const team = useTeam();
   return (
-    <Screen title={team?.ready ? team.name : t('auth.appName')}>
+    <Screen {...useTeamHeader()}>
       <SignedIn>
         {(me) => (me.status === 'approved' ? <Redirect href="/" /> : <Status me={me} status={me.status} />)}
       </SignedIn>

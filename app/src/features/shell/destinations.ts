@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Contact from 'lucide-react-native/icons/contact';
@@ -12,6 +14,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Network from 'lucide-react-native/icons/network';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
@@ -58,17 +61,20 @@ export const notificationsDestination: Destination = {
 };
 
 export const personalDestinations: Destination[] = [
-  { href: '/settings', label: 'shell.settings', icon: Settings },
+  { href: '/settings', label: 'shell.settings', icon: Settings, alsoUnder: ['/staff/team'] },
   { href: '/rules', label: 'shell.rules', icon: ScrollText },
 ];
 
 export const staffDestinations: Destination[] = [
+  { href: '/staff/dashboard', label: 'dashboard.title', icon: ChartLine },
   { href: '/staff/approvals', label: 'shell.approvals', icon: UserCheck, counts: ['approvals'] },
   { href: '/staff/grading', label: 'shell.grading', icon: ClipboardCheck, counts: ['submissions'] },
   { href: '/staff/reports', label: 'shell.reports', icon: Flag, counts: ['reports'], alsoUnder: ['/staff/decisions'] },
+  { href: '/staff/members', label: 'roster.title', icon: UserCog, alsoUnder: ['/staff/invitations', '/staff/import'] },
   { href: '/staff/courses', label: 'shell.manageCourses', icon: SquarePen, alsoUnder: ['/staff/lessons'] },
   { href: '/staff/levels', label: 'shell.levels', icon: Trophy },
   { href: '/staff/safety', label: 'shell.safety', icon: Shield },
+  { href: '/staff/audit', label: 'audit.title', icon: History },
 ];
 
 export const isAt = (path: string, { href, alsoUnder = [] }: Destination) =>

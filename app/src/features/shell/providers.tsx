@@ -1,16 +1,29 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { palettesAtom } from '@/core/accent';
 import { queryClient } from '@/core/cache';
 import { useI18n } from '@/core/i18n';
+import { useColourVariables } from '@/platform/colours';
 import { directionProps } from '@/platform/locale';
-import { type UiLocale, UiLocaleContext, useColors } from '@/ui/theme';
+import { PalettesContext, type UiLocale, UiLocaleContext, useColors } from '@/ui/theme';
 
 export function Providers({ children }: { children: ReactNode }) {
+  return (
+    <PalettesContext value={useAtomValue(palettesAtom)}>
+      <Themed>{children}</Themed>
+    </PalettesContext>
+  );
+}
+
+function Themed({ children }: { children: ReactNode }) {
   const { t, format, isRtl } = useI18n();
-  const { ground } = useColors();
+  const colors = useColors();
+  const colourVariables = useColourVariables(colors);
+  const { ground } = colors;
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }), [ground]);
   const uiLocale = useMemo<UiLocale>(
     () => ({
@@ -37,7 +50,7 @@ export function Providers({ children }: { children: ReactNode }) {
       <UiLocaleContext value={uiLocale}>
         <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
           <ThemeProvider value={theme}>
-            <View {...directionProps(isRtl)} className="flex-1 bg-ground">
+            <View {...directionProps(isRtl)} className="flex-1 bg-ground" style={colourVariables}>
               {children}
             </View>
           </ThemeProvider>

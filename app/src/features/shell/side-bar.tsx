@@ -8,6 +8,7 @@ import { useTeam } from '@/core/session/me';
 import { Avatar } from '@/ui/avatar';
 import { Count } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
+import { Logo } from '@/ui/logo';
 import { Text } from '@/ui/text';
 import { cx } from '@/ui/theme';
 
@@ -67,9 +68,12 @@ export function SideBar({ me }: { me: Me }) {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <ScrollView contentContainerClassName="gap-0.5 p-3">
-        <Text role="none" variant="title" tone="accent" userText className="px-3 pb-4 pt-7">
-          {team?.name}
-        </Text>
+        <View className="flex-row items-center gap-3 px-3 pb-4 pt-7">
+          {team?.logoUrl ? <Logo url={team.logoUrl} /> : null}
+          <Text role="none" variant="title" tone="accent" userText className="flex-1">
+            {team?.name}
+          </Text>
+        </View>
         {[...tabDestinations, notificationsDestination].map(linkTo)}
         {me.role === 'staff' && section(t('shell.staff'), staffDestinations)}
         {section(t('shell.tools'), [...toolDestinations, ...personalDestinations])}

@@ -14,7 +14,6 @@ import (
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
 	"ttc/internal/platform/keys"
-	"ttc/internal/platform/page"
 	"ttc/internal/platform/throttle"
 )
 
@@ -60,42 +59,14 @@ func (s *Service) Register(r *api.Router) {
 		s.downloadExport)
 	api.HandleEmpty(r, api.Op{ID: "deleteAccount", Route: "POST /account/delete", Access: api.SignedIn, Summary: "Delete my account and my data for good"},
 		s.deleteAccount)
-	api.Handle(r, api.Op{ID: "searchAccounts", Route: "GET /staff/accounts", Access: api.Owner, Summary: "Find other people of any status by name or email"},
-		s.searchAccounts)
 	api.HandleEmpty(r, api.Op{ID: "handOver", Route: "POST /staff/owner", Access: api.Owner, Summary: "Make another member the owner, and stay as staff"},
 		s.handOver)
-}
-
-// Account is a person as the owner finds them.
-type Account struct {
-	ID          uuid.UUID  `json:"id" format:"uuid"`
-	DisplayName string     `json:"displayName"`
-	Email       string     `json:"email"`
-	Status      api.Status `json:"status"`
 }
 
 // HandOverInput names the next owner.
 type HandOverInput struct {
 	MemberID uuid.UUID `json:"memberId" format:"uuid"`
 	Password string    `json:"password" minLength:"1" maxLength:"128" doc:"The present owner's."`
-}
-
-type accountSearch struct {
-	page.Request
-	Q string `query:"q" maxLength:"100"`
-}
-
-func (s *Service) searchAccounts(ctx context.Context, caller api.Caller, in *accountSearch) (page.Page[Account], error) {
-	after, err := in.After()
-	if err != nil {
-		return page.Page[Account]{}, err
-	}
-	rows, err := s.queries.SearchAccounts(ctx, store.SearchAccountsParams{
-		ViewerID: caller.ProfileID, Q: in.Q, AfterName: after.Text, AfterID: after.ID, RowLimit: in.Fetch(),
-	})
-	return page.Of(in.Request, rows, func(row store.SearchAccountsRow) (Account, page.Key) {
-		return Account{row.ID, row.DisplayName, row.Email, api.Status(row.Status)}, page.Key{Text: row.SortName, ID: row.ID}
-	}), err
 }
 
 func (s *Service) handOver(ctx context.Context, caller api.Caller, in *api.Body[HandOverInput]) error {

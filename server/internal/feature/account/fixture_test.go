@@ -49,6 +49,7 @@ func field(answer *apptest.Response, name string) any { return apptest.As[JSON](
 func newLife(t *testing.T) *life {
 	l := &life{Env: apptest.New(t)}
 	l.sponsor, l.friend = l.Member(), l.Member()
+	l.Invite(leaverName+","+leaverEmail, "Their Recruit,recruit@x.example,"+leaverEmail) // never claimed
 	l.leaver = l.Recruit(l.sponsor, JSON{"displayName": leaverName, "email": leaverEmail})
 	l.recruit = l.Recruit(l.leaver)
 	l.Recruit(l.recruit)
@@ -158,6 +159,8 @@ func (l *life) administer() {
 	folder := create(l.leaver, "/staff/folders", JSON{"name": "Folder"}).String()
 	l.resource = "/resources/" + create(l.leaver, "/staff/folders/"+folder+"/resources", JSON{"kind": "image", "title": "Poster", "key": l.upload(media.BoardImage)}).String()
 	l.leaver.Decide("warn", access.Profile, l.sponsor.ID).OK()
+	l.leaver.Put("/staff/members/"+l.recruit.ID.String()+"/sponsor", JSON{"sponsorId": l.leaver.ID}).OK()
+	l.Invite("Invited Recruit,invited@x.example")
 
 	l.Owner().Post("/staff/owner", JSON{"memberId": l.leaver.ID, "password": apptest.Password}).OK()
 	l.leaver.Post("/staff/reset-codes", JSON{"memberId": l.friend.ID, "password": apptest.Password}).OK()
@@ -165,6 +168,7 @@ func (l *life) administer() {
 
 	// States that need a mail server, or that would hide the rest of this life.
 	l.Exec("INSERT INTO letters (account_id, kind, recipient, due_at) SELECT id, 'reset', email, now() FROM accounts WHERE email = $1", leaverEmail)
+	l.Exec("UPDATE invitations SET sponsor_id = $1 WHERE email = 'invited@x.example'", l.leaver.ID)
 	l.Exec("INSERT INTO swept_items VALUES ($1, 'post', $2)", l.leaver.ID, l.items[0])
 	l.Exec("INSERT INTO conversations (id, member_a, member_b, last_message_at) VALUES (gen_random_uuid(), $1, NULL, now()), (gen_random_uuid(), NULL, $1, now())", l.leaver.ID)
 }

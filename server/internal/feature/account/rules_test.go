@@ -51,6 +51,8 @@ var references = map[string]rule{
 	"follow_notes.leader_id": deleted, "follow_notes.member_id": deleted,
 	"recommendations.leader_id": deleted, "recommendations.member_id": deleted,
 
+	"invitations.sponsor_id": moved, "audit_entries.actor_id": nameless, "audit_entries.member_id": nameless, "audit_entries.sponsor_id": nameless,
+
 	"push_devices.session_id": deleted, "push_devices.profile_id": deleted, "push_preferences.profile_id": deleted,
 }
 

@@ -5,10 +5,7 @@ import (
 	"context"
 	"errors"
 	"net/http"
-	"net/mail"
-	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -22,6 +19,7 @@ import (
 	"ttc/internal/platform/clock"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/keys"
+	"ttc/internal/platform/text"
 	"ttc/internal/platform/throttle"
 )
 
@@ -68,6 +66,7 @@ func New(pool *pgxpool.Pool, clock clock.Clock, secret keys.Key, publicURL strin
 type identity struct {
 	accountID, profileID uuid.UUID
 	passwordHash         string
+	isNew                bool
 }
 
 // SignInInput holds a person's credentials.
@@ -79,7 +78,7 @@ type SignInInput struct {
 
 // SignIn starts a session. address names the caller's network.
 func (s *Service) SignIn(ctx context.Context, address string, in SignInInput) (Tokens, error) {
-	who, err := s.identify(ctx, address, canonicalEmail(in.Email), in.Password)
+	who, err := s.identify(ctx, address, text.CanonicalEmail(in.Email), in.Password)
 	if err != nil {
 		return Tokens{}, err
 	}
@@ -106,22 +105,6 @@ func (s *Service) identify(ctx context.Context, address, email, password string)
 	if !matches {
 		return identity{}, errWrongCredentials
 	}
-	return identity{account.ID, account.ProfileID, account.PasswordHash},
+	return identity{accountID: account.ID, profileID: account.ProfileID, passwordHash: account.PasswordHash},
 		errors.Join(s.throttle.Refund(ctx, failuresPerAccount, pair), s.throttle.Refund(ctx, failuresPerAddress, address))
-}
-
-// canonicalEmail also drops the invisible direction marks that come along when an address is copied from Arabic text.
-func canonicalEmail(typed string) string {
-	return strings.TrimSpace(strings.Map(func(r rune) rune {
-		if unicode.Is(unicode.Cf, r) {
-			return -1
-		}
-		return unicode.ToLower(r)
-	}, typed))
-}
-
-func isEmail(email string) bool {
-	parsed, err := mail.ParseAddress(email)
-	_, domain, _ := strings.Cut(email, "@")
-	return err == nil && parsed.Address == email && strings.Contains(domain, ".")
 }

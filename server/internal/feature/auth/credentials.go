@@ -14,6 +14,7 @@ import (
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/mail"
+	"ttc/internal/platform/text"
 	"ttc/internal/platform/throttle"
 )
 
@@ -158,9 +159,9 @@ func setPassword(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, hash strin
 }
 
 func (c *Credentials) changeEmail(ctx context.Context, caller api.Caller, in *api.Body[EmailChange]) (EmailOutcome, error) {
-	email := canonicalEmail(in.Body.Email)
-	if !isEmail(email) {
-		return EmailOutcome{}, badEmail.On("email")
+	email := text.CanonicalEmail(in.Body.Email)
+	if !text.IsEmail(email) {
+		return EmailOutcome{}, BadEmail.On("email")
 	}
 	who, err := c.recognise(ctx, caller, in.Body.Password, "password")
 	if err != nil || email == who.email {
@@ -170,7 +171,7 @@ func (c *Credentials) changeEmail(ctx context.Context, caller api.Caller, in *ap
 		return EmailOutcome{}, c.asHolder(ctx, who, func(tx pgx.Tx) error { return setEmail(ctx, tx, who.accountID, email) })
 	}
 	if _, err := c.queries.FindAccount(ctx, email); err == nil {
-		return EmailOutcome{}, emailTaken.On("email")
+		return EmailOutcome{}, EmailTaken.On("email")
 	} else if !errors.Is(err, pgx.ErrNoRows) {
 		return EmailOutcome{}, err
 	}
@@ -202,7 +203,7 @@ func (c *Credentials) confirmEmail(ctx context.Context, caller api.Caller, in *a
 func setEmail(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, email string) error {
 	q := store.New(tx)
 	if err := q.SetEmail(ctx, store.SetEmailParams{ID: accountID, Email: email}); db.Violates(err, "accounts_email_unique") {
-		return emailTaken.On("email")
+		return EmailTaken.On("email")
 	} else if err != nil {
 		return err
 	}

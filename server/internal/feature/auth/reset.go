@@ -12,15 +12,16 @@ import (
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
+	"ttc/internal/platform/text"
 )
 
 // issueShownFor outlasts the longest absence of a device that was signed in.
 const issueShownFor = idleLifetime
 
-var (
-	errNoMail  = fault.Define(http.StatusConflict, "no_mail_server")
-	errHasMail = fault.Define(http.StatusConflict, "reset_by_mail")
-)
+// ErrNoMail refuses what needs a mail server.
+var ErrNoMail = fault.Define(http.StatusConflict, "no_mail_server")
+
+var errHasMail = fault.Define(http.StatusConflict, "reset_by_mail")
 
 // Recovery says how a forgotten password is reset.
 type Recovery struct {
@@ -66,12 +67,12 @@ type IssuedCodes struct {
 
 // requestResetCode does the same work for any address, and leaves the sending to a chore, so that its speed tells nothing.
 func (c *Credentials) requestResetCode(ctx context.Context, _ api.Caller, in *api.Body[ForgotInput]) error {
-	email := canonicalEmail(in.Body.Email)
+	email := text.CanonicalEmail(in.Body.Email)
 	switch {
 	case c.mail == nil:
-		return errNoMail
-	case !isEmail(email):
-		return badEmail.On("email")
+		return ErrNoMail
+	case !text.IsEmail(email):
+		return BadEmail.On("email")
 	}
 	if err := c.spareMailbox(ctx, email); err != nil {
 		return err
@@ -81,7 +82,7 @@ func (c *Credentials) requestResetCode(ctx context.Context, _ api.Caller, in *ap
 }
 
 func (c *Credentials) resetPassword(ctx context.Context, in ResetInput) (Tokens, error) {
-	email := canonicalEmail(in.Email)
+	email := text.CanonicalEmail(in.Email)
 	code, err := c.tryCode(ctx, email, resetLetter, in.Code)
 	if err != nil {
 		return Tokens{}, err
@@ -101,7 +102,7 @@ func (c *Credentials) resetPassword(ctx context.Context, in ResetInput) (Tokens,
 	}); err != nil {
 		return Tokens{}, err
 	}
-	return c.startSession(ctx, identity{code.AccountID, code.ProfileID, hash})
+	return c.startSession(ctx, identity{accountID: code.AccountID, profileID: code.ProfileID, passwordHash: hash})
 }
 
 // issueResetCode is closed where mail works, since a code would open a member's private messages to the owner.

@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"ttc/internal/app"
 	"ttc/internal/apptest"
 	"ttc/internal/feature/auth"
 	"ttc/internal/platform/mail/mailtest"
@@ -28,11 +27,7 @@ type mailing struct {
 }
 
 func withMail(t *testing.T) mailing {
-	inbox := mailtest.Start(t, nil)
-	env := apptest.New(t, func(c *app.Config) {
-		c.Mail = app.MailOptions{SMTPHost: "127.0.0.1", SMTPPort: uint16(inbox.Port), SMTPUser: mailtest.User, SMTPPassword: mailtest.Password}
-		require.NoError(t, c.Mail.MailFrom.UnmarshalText([]byte("team@team.example")))
-	})
+	env, inbox := apptest.NewWithMail(t)
 	env.Owner()
 	return mailing{env, inbox, t}
 }
@@ -174,7 +169,7 @@ func TestWithoutMailTheOwnerIssuesACodeAndTheMemberIsTold(t *testing.T) {
 	env := apptest.New(t)
 	assert.False(t, apptest.As[auth.Recovery](env.Anonymous().Get("/auth/recovery")).ByMail)
 	for _, person := range []*apptest.Client{env.Pending(), env.Suspended(), env.Member()} {
-		found := apptest.Items[JSON](env.Owner(), "/staff/accounts?q="+strings.ToUpper(person.Email))
+		found := apptest.Items[JSON](env.Owner(), "/staff/members?q="+strings.ToUpper(person.Email))
 		require.Len(t, found, 1)
 		env.Owner().Post("/staff/reset-codes", JSON{"memberId": found[0]["id"], "password": "wrong"}).Invalid("password", "wrong_password")
 		assert.Empty(t, apptest.Items[auth.IssuedCode](person, "/account/reset-codes"))

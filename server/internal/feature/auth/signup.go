@@ -16,14 +16,18 @@ import (
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
+	"ttc/internal/platform/text"
 )
 
 var (
 	errBadSetUpLink = fault.Define(http.StatusForbidden, "bad_setup_link")
+	unknownSponsor  = fault.DefineField("unknown_sponsor")
+)
 
-	emailTaken     = fault.DefineField("email_taken")
-	badEmail       = fault.DefineField("bad_email")
-	unknownSponsor = fault.DefineField("unknown_sponsor")
+// Why an email is refused.
+var (
+	EmailTaken = fault.DefineField("email_taken")
+	BadEmail   = fault.DefineField("bad_email")
 )
 
 // NewAccount is what sign-up and set-up both ask for.
@@ -68,7 +72,7 @@ func (s *Service) SignUp(ctx context.Context, address string, in SignUpInput) (T
 		}
 		sponsorID = &id
 	}
-	who, err := s.enrol(ctx, address, in.NewAccount, sponsorID, func(pgx.Tx, identity) error { return nil })
+	who, err := s.enrol(ctx, address, in.NewAccount, member.Newcomer{SponsorID: sponsorID}, func(pgx.Tx, identity) error { return nil })
 	if err != nil {
 		return Tokens{}, err
 	}
@@ -88,7 +92,7 @@ func (s *Service) SetUp(ctx context.Context, address string, in SetUpInput) (Tok
 	} else if team.Ready {
 		return Tokens{}, settings.ErrAlreadySetUp
 	}
-	who, err := s.enrol(ctx, address, in.NewAccount, nil, func(tx pgx.Tx, who identity) error {
+	who, err := s.enrol(ctx, address, in.NewAccount, member.Newcomer{}, func(tx pgx.Tx, who identity) error {
 		if err := s.settings.Create(ctx, tx, in.TeamName, in.TimeZone); err != nil {
 			return err
 		}
@@ -100,22 +104,47 @@ func (s *Service) SetUp(ctx context.Context, address string, in SetUpInput) (Tok
 	return s.startSession(ctx, who)
 }
 
+// Admit signs in someone who holds an invitation, with a new account or the one that their password opens.
+// place gives that profile its place, and can refuse.
+func (s *Service) Admit(ctx context.Context, in NewAccount, place func(tx pgx.Tx, profileID uuid.UUID, isNew bool) error) (Tokens, error) {
+	return s.deliver(ctx, in.UseCookie, func() (Tokens, error) {
+		who, err := s.enrol(ctx, api.Address(ctx), in, member.Newcomer{IsInvited: true}, func(tx pgx.Tx, who identity) error {
+			return place(tx, who.profileID, who.isNew)
+		})
+		if err != nil {
+			return Tokens{}, err
+		}
+		return s.startSession(ctx, who)
+	})
+}
+
+// Readmit answers the repeat of an Admit whose reply was lost, by signing in. It answers refusal to anyone else.
+func (s *Service) Readmit(ctx context.Context, in NewAccount, refusal error) (Tokens, error) {
+	tokens, err := s.deliver(ctx, in.UseCookie, func() (Tokens, error) {
+		return s.SignIn(ctx, api.Address(ctx), SignInInput{Email: in.Email, Password: in.Password})
+	})
+	if errors.Is(err, errWrongCredentials) {
+		err = refusal
+	}
+	return tokens, err
+}
+
 // enrol creates an account, or recognises its holder by the password. A new account commits together with then.
-func (s *Service) enrol(ctx context.Context, address string, in NewAccount, sponsorID *uuid.UUID, then func(pgx.Tx, identity) error) (identity, error) {
-	email := canonicalEmail(in.Email)
-	if !isEmail(email) {
-		return identity{}, badEmail.On("email")
+func (s *Service) enrol(ctx context.Context, address string, in NewAccount, newcomer member.Newcomer, then func(pgx.Tx, identity) error) (identity, error) {
+	email := text.CanonicalEmail(in.Email)
+	if !text.IsEmail(email) {
+		return identity{}, BadEmail.On("email")
 	}
 	hash, err := hashNewPassword(ctx, in.Password, email, in.DisplayName)
 	if err != nil {
 		return identity{}, err
 	}
-	who := identity{accountID: uuid.New(), passwordHash: hash}
+	who := identity{accountID: uuid.New(), passwordHash: hash, isNew: true}
 	err = db.Transact(ctx, s.pool, func(tx pgx.Tx) (err error) {
 		if err := store.New(tx).CreateAccount(ctx, store.CreateAccountParams{ID: who.accountID, Email: email, PasswordHash: hash}); err != nil {
 			return err
 		}
-		newcomer := member.Newcomer{AccountID: who.accountID, DisplayName: in.DisplayName, Language: in.Language, SponsorID: sponsorID}
+		newcomer.AccountID, newcomer.DisplayName, newcomer.Language = who.accountID, in.DisplayName, in.Language
 		if who.profileID, err = s.members.Create(ctx, tx, newcomer); err != nil {
 			return err
 		}
@@ -125,7 +154,7 @@ func (s *Service) enrol(ctx context.Context, address string, in NewAccount, spon
 		return who, err
 	}
 	if who, err = s.identify(ctx, address, email, in.Password); errors.Is(err, errWrongCredentials) {
-		return identity{}, emailTaken.On("email")
+		return identity{}, EmailTaken.On("email")
 	} else if err != nil {
 		return identity{}, err
 	}

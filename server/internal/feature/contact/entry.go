@@ -29,7 +29,7 @@ type entry struct {
 func (e entry) isSkipped() bool { return len(e.causes) > 0 && slices.Contains(skipping, e.causes[0]) }
 
 func parse(file []byte) (parsed, error) {
-	content, err := sheet.Open(file)
+	content, err := sheet.OpenList(file, scoreHeader)
 	if err != nil {
 		return parsed{}, err
 	}
@@ -67,7 +67,7 @@ func (p person) entry() entry {
 	}
 	name, company := oneLine(p.name), oneLine(p.company)
 	name = cmp.Or(name, company, phone)
-	e := entry{line: p.line, ContactDraft: ContactDraft{ContactFields{cut(name, maxName), phone, "", p.nextContactAt}, p.status}, causes: p.causes}
+	e := entry{line: p.line, ContactDraft: ContactDraft{ContactFields{text.Cut(name, maxName), phone, "", p.nextContactAt}, p.status}, causes: p.causes}
 	switch {
 	// A line of dashes is nobody.
 	case phone == "" && strings.Trim(name, "-_=*`~.#|;, ") == "":
@@ -89,7 +89,7 @@ func (p person) entry() entry {
 	wholeNote := joinDistinct(slices.Concat(p.notes, details))
 	if e.Note = wholeNote; utf8.RuneCountInString(wholeNote) > maxNote {
 		// The numbers go first, so that it is the prose that is cut.
-		e.Note = cut(joinDistinct(slices.Concat(details, p.notes)), maxNote)
+		e.Note = text.Cut(joinDistinct(slices.Concat(details, p.notes)), maxNote)
 	}
 	if e.Name != name || e.Note != wholeNote {
 		e.causes = append(e.causes, Shortened)
@@ -128,16 +128,4 @@ func joinDistinct(lines []string) string {
 		}
 	}
 	return strings.Join(kept, "\n")
-}
-
-func cut(s string, characters int) string {
-	if utf8.RuneCountInString(s) <= characters {
-		return s
-	}
-	end := 0
-	for range characters - 1 {
-		_, size := utf8.DecodeRuneInString(s[end:])
-		end += size
-	}
-	return s[:end] + "…"
 }

@@ -16,6 +16,7 @@ import (
 	"ttc/internal/apptest"
 	"ttc/internal/feature/contact"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/sheet/sheettest"
 )
 
 func send(who *apptest.Client, file string) *apptest.Response {
@@ -73,6 +74,14 @@ func TestImportsAtOnceAddEachContactOnceAndAllAreExported(t *testing.T) {
 	}
 	require.Equal(t, 4000, added)
 	require.Equal(t, 4001, bytes.Count(me.Get("/contacts/export").OK().Body, []byte("\r\n")))
+}
+
+func TestAnExcelFileImportsAsItsCSVWould(t *testing.T) {
+	t.Parallel()
+	me := apptest.New(t).Member()
+	send(me, string(sheettest.Workbook(t, [][]any{{"Prénom", "Nom", "Téléphone", "Note"}, {"Zoé", "Dupont", "0612345678", "Marché\nsamedi"}}))).OK()
+	added := apptest.Items[apptest.JSON](me, "/contacts")[0]
+	require.Equal(t, []any{"Zoé Dupont", "0612345678", "Marché\nsamedi"}, []any{added["name"], added["phone"], added["note"]})
 }
 
 func TestARefusedFileAddsNothing(t *testing.T) {

@@ -1,16 +1,12 @@
 package contact
 
 import (
-	"cmp"
 	"fmt"
 	"slices"
-	"strconv"
 	"strings"
 
 	"ttc/internal/platform/sheet"
 )
-
-const maxIgnoredColumns = 20
 
 // statusByWords knows each status by its code, and by its name in every language.
 var statusByWords = func() map[string]Status {
@@ -28,8 +24,8 @@ func parseTable(content []byte) (parsed, error) {
 	if err != nil {
 		return parsed{}, err
 	}
-	c := columnsOf(table.Header)
-	if !c.hasName() && c[unknown] != nil {
+	c, names := columnsOf(table.Header), sheet.NamesIn(table.Header)
+	if !names.Exist() && c[unknown] != nil {
 		// The names are likely there, under a word that we don't know.
 		return parsed{}, sheet.ErrNoHeader
 	}
@@ -41,33 +37,20 @@ func parseTable(content []byte) (parsed, error) {
 	}
 
 	var list parsed
-	isRead := make([]bool, len(table.Header))
-	for meaning, indexes := range c {
-		for _, i := range indexes {
-			isRead[i] = role(meaning) != unknown
-		}
-	}
-	var ignored []int
+	ignored := table.Ignoring(append(slices.Concat(c[company:]...), names.Columns()...))
 	err = table.Each(func(row sheet.Row) {
-		p := c.person(row, table.Header, dates)
+		p := c.person(row, table.Header, names, dates)
 		if len(row.Cells) > len(table.Header) {
 			p.causes = []Cause{ExtraCells}
 		}
 		list.entries = append(list.entries, p.entry())
-		for i, cell := range row.Cells[:min(len(row.Cells), len(isRead))] {
-			if cell != "" && !isRead[i] {
-				isRead[i], ignored = true, append(ignored, i)
-			}
-		}
+		ignored.Observe(row)
 	})
-	slices.Sort(ignored)
-	for _, i := range ignored[:min(len(ignored), maxIgnoredColumns)] {
-		list.ignoredColumns = append(list.ignoredColumns, cmp.Or(cut(table.Header[i], maxName), "#"+strconv.Itoa(i+1)))
-	}
+	list.ignoredColumns = ignored.Headers()
 	return list, err
 }
 
-func (c *columns) person(row sheet.Row, header []string, dates sheet.Dates) person {
+func (c *columns) person(row sheet.Row, header []string, names sheet.Names, dates sheet.Dates) person {
 	cells := func(roles ...role) (values []string) {
 		for _, meaning := range roles {
 			for _, i := range c[meaning] {
@@ -84,7 +67,7 @@ func (c *columns) person(row sheet.Row, header []string, dates sheet.Dates) pers
 	joined := func(roles ...role) string { return strings.Join(cells(roles...), " ") }
 	p := person{
 		line:    row.Line,
-		name:    cmp.Or(joined(fullName), joined(anyName), joined(namePrefix, givenName, middleName, familyName, nameSuffix)),
+		name:    names.Of(row),
 		company: joined(company),
 		phones:  eachValue(cells(mobile, phone)), faxes: eachValue(cells(fax)), emails: eachValue(cells(email)), notes: cells(note),
 	}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"ttc/internal/feature/audit"
 	"ttc/internal/feature/member/store"
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
@@ -92,7 +93,9 @@ func (s *Service) approve(ctx context.Context, tx pgx.Tx, staffID uuid.UUID, ids
 			return err
 		}
 	}
-	return s.announce(ctx, tx, staffID, notification.Approved, db.Convert(approved, func(row store.ApproveRow) uuid.UUID { return row.ID })...)
+	approvedIDs := db.Convert(approved, func(row store.ApproveRow) uuid.UUID { return row.ID })
+	audit.NoteEach(ctx, approvedIDs)
+	return s.announce(ctx, tx, staffID, notification.Approved, approvedIDs...)
 }
 
 // Reject turns an applicant down, or changes the reason. Someone who was approved meanwhile is a conflict.

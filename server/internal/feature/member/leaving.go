@@ -27,7 +27,7 @@ func (s *Service) Leave(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 	} else if leaver.IsOwner {
 		return errOwnerStays
 	}
-	return q.PassRecruitsOn(ctx, store.PassRecruitsOnParams{LeaverID: id, HeirID: leaver.SponsorID})
+	return q.PassRecruitsOn(ctx, store.PassRecruitsOnParams{LeaverID: id, HeirID: leaver.SponsorID, AwaitedHeirID: leaver.AwaitedSponsorID})
 }
 
 // HandOver makes another approved member the owner. The former one stays staff.

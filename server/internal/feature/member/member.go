@@ -14,6 +14,7 @@ import (
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/fault"
 	"ttc/internal/platform/text"
 )
 
@@ -73,6 +74,8 @@ type Newcomer struct {
 	DisplayName string
 	Language    api.Language
 	SponsorID   *uuid.UUID
+	// IsInvited spares staff the news, since there is nothing to approve.
+	IsInvited bool
 }
 
 // Create makes a pending profile and tells staff.
@@ -87,6 +90,9 @@ func (s *Service) Create(ctx context.Context, tx pgx.Tx, newcomer Newcomer) (uui
 			return uuid.Nil, err
 		}
 	}
+	if newcomer.IsInvited {
+		return id, nil
+	}
 	return id, s.notifications.SendToStaff(ctx, tx, notification.Event{Type: notification.SignUp, TargetID: id, ActorID: id})
 }
 
@@ -95,9 +101,12 @@ func (s *Service) MakeOwner(ctx context.Context, tx pgx.Tx, id uuid.UUID, displa
 	return store.New(tx).MakeOwner(ctx, store.MakeOwnerParams{ID: id, DisplayName: displayName, Language: string(language), Now: s.clock.Now()})
 }
 
-// GrantStaff makes an approved member staff.
-func (s *Service) GrantStaff(ctx context.Context, id uuid.UUID) error {
-	_, err := s.queries.GrantStaff(ctx, id)
+// SetRole makes an approved member staff, or a member again. Anyone else, and the owner, is a conflict.
+func (s *Service) SetRole(ctx context.Context, id uuid.UUID, role string) error {
+	changed, err := s.queries.SetRole(ctx, store.SetRoleParams{ID: id, Role: role})
+	if err == nil && changed == 0 {
+		return fault.Conflict
+	}
 	return err
 }
 

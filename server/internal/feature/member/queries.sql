@@ -8,8 +8,8 @@ UPDATE profiles SET status = 'approved', role = 'staff', is_owner = true, approv
   display_name = @display_name, language = @language
 WHERE id = @id;
 
--- name: GrantStaff :one
-UPDATE profiles SET role = 'staff' WHERE id = @id AND status = 'approved' RETURNING id;
+-- name: SetRole :execrows
+UPDATE profiles SET role = @role WHERE id = @id AND status = 'approved' AND NOT is_owner;
 
 -- name: FindSponsor :one
 SELECT id, display_name FROM profiles WHERE sponsor_code = @code AND status = 'approved';
@@ -74,22 +74,38 @@ SELECT EXISTS (SELECT FROM visible_profiles(@viewer_id) p WHERE p.id = @id::uuid
 -- name: SetVisibility :many
 UPDATE profiles SET visibility = @visibility WHERE id = @id AND visibility <> @visibility RETURNING id;
 
+-- name: LockTree :exec
+SELECT lock_tree();
+
 -- name: ChangeSponsor :one
-UPDATE profiles p SET sponsor_id = sqlc.narg(sponsor_id)
+UPDATE profiles p SET sponsor_id = sqlc.narg(sponsor_id), awaited_sponsor_id = NULL
 WHERE p.id = @id AND (sqlc.narg(sponsor_id)::uuid IS NULL OR EXISTS (SELECT FROM profiles s WHERE s.id = sqlc.narg(sponsor_id) AND s.status = 'approved'))
 RETURNING p.id;
 
 -- name: NoteActivity :exec
-UPDATE profiles SET active_at = @now::timestamptz WHERE id = @id AND (active_at IS NULL OR active_at < @noted_before::timestamptz);
+UPDATE profiles SET active_at = @now::timestamptz WHERE id = @id AND (active_at IS NULL OR active_at < greatest(approved_at, @noted_before::timestamptz));
 
 -- name: LockLeaver :one
-SELECT is_owner, sponsor_id FROM profiles WHERE id = @id FOR UPDATE;
+SELECT is_owner, sponsor_id, awaited_sponsor_id FROM profiles WHERE id = @id FOR UPDATE;
 
 -- name: PassRecruitsOn :exec
-UPDATE profiles SET sponsor_id = sqlc.narg(heir_id) WHERE sponsor_id = @leaver_id::uuid;
+UPDATE profiles SET sponsor_id = sqlc.narg(heir_id), awaited_sponsor_id = coalesce(awaited_sponsor_id, sqlc.narg(awaited_heir_id))
+WHERE sponsor_id = @leaver_id::uuid;
 
 -- name: GiveUpOwnership :execrows
 UPDATE profiles SET is_owner = false WHERE id = @id AND is_owner;
 
 -- name: TakeOwnership :execrows
 UPDATE profiles SET is_owner = true, role = 'staff' WHERE id = @id AND status = 'approved';
+
+-- name: TakePlace :one
+UPDATE profiles SET status = 'approved', status_reason = '', approved_at = coalesce(approved_at, @now::timestamptz),
+  sponsor_id = coalesce(sqlc.narg(sponsor_id), sponsor_id), awaited_sponsor_id = sqlc.narg(awaited_sponsor_id)
+WHERE id = @id AND status <> 'suspended' RETURNING id;
+
+-- name: GatherRecruits :exec
+UPDATE profiles SET sponsor_id = @sponsor_id::uuid, awaited_sponsor_id = nullif(awaited_sponsor_id, @invitation_id::uuid)
+WHERE awaited_sponsor_id IS NOT NULL AND awaited_sponsor_id = ANY(@branch::uuid[]);
+
+-- name: AwaitInstead :exec
+UPDATE profiles SET awaited_sponsor_id = sqlc.narg(above_id) WHERE awaited_sponsor_id = @withdrawn_id::uuid;

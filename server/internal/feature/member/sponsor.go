@@ -5,6 +5,7 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"ttc/internal/feature/member/store"
 	"ttc/internal/platform/api"
@@ -20,7 +21,18 @@ type SponsorInput struct {
 }
 
 func (s *Service) changeSponsor(ctx context.Context, _ api.Caller, in *api.BodyByID[SponsorInput]) error {
-	_, err := s.queries.ChangeSponsor(ctx, store.ChangeSponsorParams{ID: in.ID, SponsorID: in.Body.SponsorID})
+	return db.Transact(ctx, s.pool, func(tx pgx.Tx) error {
+		q := store.New(tx)
+		// The tree before the profile, as a claim takes them.
+		if err := q.LockTree(ctx); err != nil {
+			return err
+		}
+		_, err := q.ChangeSponsor(ctx, store.ChangeSponsorParams{ID: in.ID, SponsorID: in.Body.SponsorID})
+		return explainLoop(err)
+	})
+}
+
+func explainLoop(err error) error {
 	if db.Violates(err, "sponsors_make_no_loop") {
 		return errSponsorLoop
 	}

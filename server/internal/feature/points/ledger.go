@@ -32,7 +32,10 @@ const paidPostsEachDay = 5
 
 var amounts = map[Reason]int32{Lesson: 10, Certificate: 50, Post: 2}
 
-// Today is the day in the team's time zone, which is read once since it never changes.
+// ForgetZone has the team's time zone read again. What was earned stays on its day, so no sum changes.
+func (s *Service) ForgetZone() { s.zone.Store(nil) }
+
+// Today is the day in the team's time zone.
 func (s *Service) Today(ctx context.Context, conn db.Conn) (pgtype.Date, error) {
 	zone := s.zone.Load()
 	if zone == nil {

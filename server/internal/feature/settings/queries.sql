@@ -1,5 +1,13 @@
 -- name: GetTeam :one
-SELECT name, time_zone FROM team;
+SELECT name, time_zone, accent, logo_key, contact FROM team;
+
+-- name: UpdateTeam :one
+UPDATE team SET name = coalesce(sqlc.narg(name), name), time_zone = coalesce(sqlc.narg(time_zone), time_zone),
+  accent = coalesce(sqlc.narg(accent), accent), contact = coalesce(sqlc.narg(contact), contact)
+RETURNING logo_key;
+
+-- name: SetLogo :exec
+UPDATE team SET logo_key = @logo_key;
 
 -- name: CreateTeam :execrows
 INSERT INTO team (name, time_zone) VALUES (@name, @time_zone) ON CONFLICT DO NOTHING;

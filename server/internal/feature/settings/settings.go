@@ -1,10 +1,11 @@
-// Package settings holds what describes the team itself: its name, time zone and public texts.
+// Package settings holds what describes the team itself: its name, look, time zone and public texts.
 package settings
 
 import (
 	"context"
 	"errors"
 	"net/http"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -23,6 +24,11 @@ type Team struct {
 	Ready    bool   `json:"ready" doc:"False until the owner has used the set-up link."`
 	Name     string `json:"name"`
 	TimeZone string `json:"timeZone"`
+	Accent   string `json:"accent,omitzero" doc:"The colour that the owner picked. The app shades it until text is legible."`
+	Contact  string `json:"contact,omitzero" doc:"An email, a number or a link."`
+	LogoURL  string `json:"logoUrl,omitzero"`
+
+	logoKey string
 }
 
 // Service reads and creates the team.
@@ -35,8 +41,6 @@ func New(pool *pgxpool.Pool) *Service { return &Service{store.New(pool)} }
 
 // Register adds the operations.
 func (s *Service) Register(r *api.Router) {
-	api.Handle(r, api.Op{ID: "getTeam", Route: "GET /team", Access: api.Public, Summary: "Get the team's name and time zone"},
-		func(ctx context.Context, _ api.Caller, _ *api.None) (Team, error) { return s.Team(ctx) })
 	api.Handle(r, api.Op{ID: "getTeamTexts", Route: "GET /team/texts/{language}", Access: api.Public, Summary: "Get the rules, the privacy text and the contact"},
 		s.getTexts)
 	api.Handle(r, api.Op{ID: "saveTeamTexts", Route: "PUT /staff/texts/{language}", Access: api.Staff, Summary: "Replace the rules, the privacy text and the contact in one language"},
@@ -49,7 +53,16 @@ func (s *Service) Team(ctx context.Context) (Team, error) {
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Team{TimeZone: "UTC"}, nil
 	}
-	return Team{Ready: true, Name: row.Name, TimeZone: row.TimeZone}, err
+	return Team{Ready: true, Name: row.Name, TimeZone: row.TimeZone, Accent: row.Accent, Contact: row.Contact, logoKey: row.LogoKey}, err
+}
+
+// Zone is the team's time zone.
+func (s *Service) Zone(ctx context.Context) (*time.Location, error) {
+	team, err := s.Team(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return time.LoadLocation(team.TimeZone)
 }
 
 // Create makes the team, once.

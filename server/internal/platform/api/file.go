@@ -69,9 +69,9 @@ func HandleDownload[In any](r *Router, op Op, handler func(context.Context, Call
 	described := r.describe(op)
 	described.Responses = map[string]*huma.Response{"200": {Description: "The file", Content: anyFile}}
 	huma.Register(r.huma, described, func(ctx context.Context, in *In) (*huma.StreamResponse, error) {
-		file, err := handler(ctx, exchangeOf(ctx).caller, in)
+		file, err := perform(ctx, r, op, in, handler)
 		if err != nil {
-			return nil, publicError(ctx, err)
+			return nil, err
 		}
 		return &huma.StreamResponse{Body: func(hc huma.Context) {
 			hc.SetHeader("Content-Type", file.ContentType)

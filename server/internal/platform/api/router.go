@@ -28,6 +28,8 @@ type Op struct {
 	Route   string // such as "GET /courses/{id}"
 	Access  Access
 	Summary string
+	// IsPreview marks a POST that changes nothing, and so stays out of the audit log.
+	IsPreview bool
 
 	movesFile bool
 }
@@ -56,6 +58,7 @@ type Router struct {
 	mux          chi.Router
 	huma         huma.API
 	authenticate Authenticator
+	auditor      Auditor
 }
 
 // NewRouter adds operations to mux, and serves their description at /openapi.json.
@@ -92,9 +95,9 @@ func (r *Router) OpenAPI() *huma.OpenAPI { return r.huma.OpenAPI() }
 func Handle[In, Out any](r *Router, op Op, handler func(context.Context, Caller, *In) (Out, error)) {
 	type output struct{ Body Out }
 	huma.Register(r.huma, r.describe(op), func(ctx context.Context, in *In) (*output, error) {
-		out, err := handler(ctx, exchangeOf(ctx).caller, in)
+		out, err := perform(ctx, r, op, in, handler)
 		if err != nil {
-			return nil, publicError(ctx, err)
+			return nil, err
 		}
 		return &output{out}, nil
 	})
@@ -102,12 +105,10 @@ func Handle[In, Out any](r *Router, op Op, handler func(context.Context, Caller,
 
 // HandleEmpty adds an operation that answers 204.
 func HandleEmpty[In any](r *Router, op Op, handler func(context.Context, Caller, *In) error) {
-	huma.Register(r.huma, r.describe(op), func(ctx context.Context, in *In) (*None, error) {
-		if err := handler(ctx, exchangeOf(ctx).caller, in); err != nil {
-			return nil, publicError(ctx, err)
-		}
-		return &None{}, nil
-	})
+	answer := func(ctx context.Context, caller Caller, in *In) (*None, error) {
+		return &None{}, handler(ctx, caller, in)
+	}
+	huma.Register(r.huma, r.describe(op), func(ctx context.Context, in *In) (*None, error) { return perform(ctx, r, op, in, answer) })
 }
 
 func (r *Router) describe(op Op) huma.Operation {

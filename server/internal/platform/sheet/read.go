@@ -39,12 +39,15 @@ func (r Row) Cell(column int) string {
 type Table struct {
 	// Header keeps the empty cells at its end, which are columns without a name.
 	Header []string
+	score  int
 	rest   reader
 }
 
-// Read finds the table in what Open gave. The separator and the header are those that score highest,
-// where score counts the columns that the caller knows, and is 0 for a row that cannot be its header.
-func Read(content []byte, score func(cells []string) int) (*Table, error) {
+// Score counts the columns that an importer knows in a row, and is 0 for a row that cannot be its header.
+type Score func(cells []string) int
+
+// Read finds the table in what Open gave. The separator and the header are those that score highest.
+func Read(content []byte, score Score) (*Table, error) {
 	var table *Table
 	best := 0
 	// On a tie the rarer separator wins, so that a lone column keeps its commas.
@@ -56,7 +59,7 @@ func Read(content []byte, score func(cells []string) int) (*Table, error) {
 				break
 			}
 			if points := score(row.Cells); points > best {
-				best, table = points, &Table{slices.Clone(row.Cells), rows.fork()}
+				best, table = points, &Table{slices.Clone(row.Cells), points, rows.fork()}
 			}
 		}
 	}
@@ -142,7 +145,7 @@ func (r reader) next() (Row, error) {
 		}
 		for i, cell := range cells {
 			// Cell by cell, since rows from two programs can end up in one file.
-			cells[i] = unguard(text.Tidy(Decode(cell)))
+			cells[i] = unguard(text.Tidy(Decode(strings.ReplaceAll(cell, breakInCell, "\n"))))
 		}
 		if len(withoutEmptyEnd(cells)) > 0 {
 			return Row{line, cells}, nil

@@ -17,12 +17,14 @@ import (
 	"ttc/internal/platform/text"
 )
 
+func score(cells []string) int { return slices.Index(cells, "Value") + 1 }
+
 func read(file []byte) (rows []sheet.Row, err error) {
-	content, err := sheet.Open(file)
+	content, err := sheet.OpenList(file, score)
 	if err != nil {
 		return nil, err
 	}
-	table, err := sheet.Read(content, func(cells []string) int { return slices.Index(cells, "Value") + 1 })
+	table, err := sheet.Read(content, score)
 	if err != nil {
 		return nil, err
 	}

@@ -42,7 +42,7 @@ func AtLine(code fault.FieldCode, line int) error { return code.On("line." + str
 func Open(file []byte) ([]byte, error) {
 	content, _, err := transform.Bytes(unicode.BOMOverride(encoding.Nop.NewDecoder()), file)
 	if err != nil || bytes.IndexByte(content, 0) >= 0 || bytes.HasPrefix(content, []byte("%PDF-")) {
-		if mimetype.EqualsAny(mimetype.Detect(file).String(), workbooks...) {
+		if mimetype.EqualsAny(mimetype.Detect(file).String(), "application/vnd.ms-excel", "application/x-ole-storage") {
 			return nil, errWorkbook
 		}
 		return nil, errNotText
@@ -51,11 +51,6 @@ func Open(file []byte) ([]byte, error) {
 		return nil, errEmpty
 	}
 	return endLinesAlike(content), nil
-}
-
-var workbooks = []string{
-	"application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", "application/vnd.oasis.opendocument.spreadsheet",
-	"application/vnd.ms-excel", "application/x-ole-storage",
 }
 
 // endLinesAlike works in place. Some programs end a line in \r\r\n.

@@ -4,6 +4,7 @@ package text
 import (
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 )
@@ -34,4 +35,17 @@ func WesternDigits(s string) string {
 		}
 		return r
 	}, s)
+}
+
+// Cut shortens text to so many characters, the last being an ellipsis.
+func Cut(s string, characters int) string {
+	if utf8.RuneCountInString(s) <= characters {
+		return s
+	}
+	end := 0
+	for range characters - 1 {
+		_, size := utf8.DecodeRuneInString(s[end:])
+		end += size
+	}
+	return s[:end] + "…"
 }

@@ -1,10 +1,3 @@
--- name: SearchAccounts :many
-SELECT p.id, p.display_name, a.email, p.status, left(p.search_name, 40)::text AS sort_name
-FROM profiles p JOIN accounts a ON a.id = p.auth_uid
-WHERE p.id <> @viewer_id AND (left(p.search_name, 40), p.id) > (@after_name::text, @after_id::uuid)
-  AND (p.search_name LIKE (SELECT containing(@q::text)) OR strpos(a.email, lower(@q::text)) > 0)
-ORDER BY left(p.search_name, 40), p.id LIMIT @row_limit;
-
 -- name: GetSessionHolder :one
 SELECT p.id FROM sessions s JOIN profiles p ON p.auth_uid = s.account_id WHERE s.id = @session_id;
 

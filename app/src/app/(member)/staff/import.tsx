@@ -1,0 +1,1 @@
+export { MoveInScreen as default } from '@/features/invitation/move-in-screen';

@@ -1,1 +1,0 @@
-export { HandOverScreen as default } from '@/features/account/owner/hand-over-screen';

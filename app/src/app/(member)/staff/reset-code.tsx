@@ -1,1 +1,0 @@
-export { ResetCodeScreen as default } from '@/features/account/owner/reset-code-screen';

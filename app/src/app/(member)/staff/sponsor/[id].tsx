@@ -1,1 +1,0 @@
-export { SponsorScreen as default } from '@/features/directory/members-screen';

@@ -1,0 +1,30 @@
+-- name: GetOverview :one
+SELECT (SELECT count(*) FROM profiles p WHERE p.status = 'approved') AS members, (SELECT count(*) FROM invitations) AS invitations,
+  a.waiting AS approvals, coalesce(a.oldest, now())::timestamptz AS oldest_approval,
+  s.waiting AS submissions, coalesce(s.oldest, now())::timestamptz AS oldest_submission,
+  r.waiting AS reports, coalesce(r.oldest, now())::timestamptz AS oldest_report
+FROM (SELECT count(*) AS waiting, min(p.created_at) AS oldest FROM profiles p WHERE p.status = 'pending') a,
+  (SELECT count(*) AS waiting, min(g.submitted_at) AS oldest FROM grading_queue g) s,
+  (SELECT count(*) AS waiting, min(c.opened_at) AS oldest FROM cases_for(@staff_id) c WHERE c.status = 'open') r;
+
+-- name: GetToday :one
+SELECT team_day(@now)::date;
+
+-- name: ListVisits :many
+SELECT (v.day - @first_day::date)::int AS day, v.gap, sum(v.members)::int AS members
+FROM visits v WHERE v.day > sqlc.arg(first_day)::date - sqlc.arg(lead_in)::int GROUP BY v.day, v.gap;
+
+-- name: ListCompletions :many
+SELECT c.id, c.title, c.position,
+  (SELECT count(*) FROM enrollments e WHERE e.course_id = c.id) AS started,
+  (SELECT count(*) FROM certificates f WHERE f.course_id = c.id) AS finished
+FROM courses c WHERE c.state = 'published' AND (c.position, c.id) > (@after_position::bigint, @after_id::uuid)
+ORDER BY c.position, c.id LIMIT @row_limit;
+
+-- name: CountStarters :one
+SELECT (SELECT count(*) FROM enrollments e WHERE e.course_id = c.id) FROM courses c WHERE c.id = @id;
+
+-- name: ListSteps :many
+SELECT l.id, l.title, (SELECT count(*) FROM lesson_progress p WHERE p.lesson_id = l.id) AS completed,
+  (SELECT count(*) FROM assignments a WHERE l.has_assignment AND a.lesson_id = l.id AND a.status = 'submitted') AS awaiting_grade
+FROM lessons l WHERE l.course_id = @course_id AND l.state = 'published' ORDER BY l.position, l.id;
