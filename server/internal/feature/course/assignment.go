@@ -76,7 +76,7 @@ func (s *Service) assignmentOf(row store.Assignment) Assignment {
 }
 
 func (s *Service) submitAssignment(ctx context.Context, caller api.Caller, in *api.BodyByID[AssignmentAnswer]) (Lesson, error) {
-	return s.study(ctx, caller.ProfileID, in.ID, func(tx pgx.Tx, v visit) error {
+	return s.study(ctx, caller.ProfileID, in.ID, func(tx pgx.Tx, v *visit) error {
 		q := store.New(tx)
 		earlier, err := q.GetOwnAssignment(ctx, store.GetOwnAssignmentParams{ProfileID: v.profileID, LessonID: in.ID})
 		if err != nil && !errors.Is(err, pgx.ErrNoRows) {
@@ -104,8 +104,8 @@ func (s *Service) submitAssignment(ctx context.Context, caller api.Caller, in *a
 	})
 }
 
-func checkMayHandIn(ctx context.Context, q *store.Queries, v visit) error {
-	work, err := workOn(ctx, q, v.lesson.ID, v.profileID)
+func checkMayHandIn(ctx context.Context, q *store.Queries, v *visit) error {
+	work, err := workOn(ctx, q, v.summary, v.profileID)
 	switch {
 	case err != nil:
 		return err

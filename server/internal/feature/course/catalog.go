@@ -108,7 +108,7 @@ func (s *Service) Current(ctx context.Context, profileID uuid.UUID) (*CurrentCou
 	if next == nil {
 		return nil, nil
 	}
-	work, err := workOn(ctx, s.queries, next.ID, profileID)
+	work, err := workOn(ctx, s.queries, *next, profileID)
 	return &CurrentCourse{
 		CourseSummary: summarize(row, lessons, s.deps.Media.ThumbnailURL),
 		NextLesson:    *next, Missing: whatIsMissing(next.HasQuiz, next.HasAssignment, work),

@@ -113,7 +113,8 @@ func (s *Service) grade(ctx context.Context, tx pgx.Tx, graderID, id uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	return s.settleMember(ctx, tx, lesson, assignment.ProfileID)
+	_, err = s.settleMember(ctx, tx, lesson, assignment.ProfileID)
+	return err
 }
 
 // lockAssignment takes the locks that its author's own writes take, and reads it again under them.

@@ -1,12 +1,14 @@
 package course
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"ttc/internal/feature/course/store"
+	"ttc/internal/feature/points"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
@@ -60,15 +62,12 @@ func visitLesson(ctx context.Context, q *store.Queries, profileID, lessonID uuid
 
 // study runs a member's write on an open lesson. Enrolling locks the member's row for the course,
 // so that two lessons finished at once cannot each miss the other and leave the certificate unissued.
-func (s *Service) study(ctx context.Context, profileID, lessonID uuid.UUID, write func(pgx.Tx, visit) error) (Lesson, error) {
+func (s *Service) study(ctx context.Context, profileID, lessonID uuid.UUID, write func(pgx.Tx, *visit) error) (Lesson, error) {
 	return db.InTx(ctx, s.deps.Pool, func(tx pgx.Tx) (Lesson, error) {
 		q := store.New(tx)
-		courseID, err := q.ShareCourseOfLesson(ctx, lessonID)
-		if err != nil {
-			return Lesson{}, err
-		}
-		if err := q.Enroll(ctx, store.EnrollParams{ProfileID: profileID, CourseID: courseID, Now: s.deps.Clock.Now()}); err != nil {
-			return Lesson{}, err
+		enrolled, err := q.Enroll(ctx, store.EnrollParams{ProfileID: profileID, LessonID: lessonID, Now: s.deps.Clock.Now()})
+		if enrolled == 0 {
+			return Lesson{}, cmp.Or[error](err, fault.NotFound)
 		}
 		v, err := visitLesson(ctx, q, profileID, lessonID)
 		if err != nil {
@@ -80,15 +79,19 @@ func (s *Service) study(ctx context.Context, profileID, lessonID uuid.UUID, writ
 		if write == nil {
 			return Lesson{}, nil
 		}
-		if err := write(tx, v); err != nil {
+		if err := write(tx, &v); err != nil {
 			return Lesson{}, err
 		}
-		return s.readLesson(ctx, q, profileID, lessonID)
+		return s.readLesson(ctx, q, v)
 	})
 }
 
 func (s *Service) getLesson(ctx context.Context, caller api.Caller, in *api.ByID) (Lesson, error) {
-	return s.readLesson(ctx, s.queries, caller.ProfileID, in.ID)
+	v, err := visitLesson(ctx, s.queries, caller.ProfileID, in.ID)
+	if err != nil {
+		return Lesson{}, err
+	}
+	return s.readLesson(ctx, s.queries, v)
 }
 
 func (s *Service) startLesson(ctx context.Context, caller api.Caller, in *api.ByID) error {
@@ -97,16 +100,27 @@ func (s *Service) startLesson(ctx context.Context, caller api.Caller, in *api.By
 }
 
 func (s *Service) completeLesson(ctx context.Context, caller api.Caller, in *api.ByID) (Lesson, error) {
-	return s.study(ctx, caller.ProfileID, in.ID, func(tx pgx.Tx, v visit) error {
-		return s.settleMember(ctx, tx, v.lesson, v.profileID)
-	})
+	return s.study(ctx, caller.ProfileID, in.ID, func(tx pgx.Tx, v *visit) error { return s.settleVisit(ctx, tx, v) })
 }
 
-func (s *Service) readLesson(ctx context.Context, q *store.Queries, profileID, lessonID uuid.UUID) (Lesson, error) {
-	v, err := visitLesson(ctx, q, profileID, lessonID)
-	if err != nil {
-		return Lesson{}, err
+// settleVisit completes the lesson if it can, and brings the visit up to date without reading it again.
+func (s *Service) settleVisit(ctx context.Context, tx pgx.Tx, v *visit) error {
+	awards, err := s.settleMember(ctx, tx, v.lesson, v.profileID)
+	place := v.summary.Order - 1
+	for _, earned := range awards {
+		if earned.reason == points.Certificate {
+			v.course.HasCertificate = true
+		} else {
+			v.course.LessonCompleted[place] = true
+		}
 	}
+	v.outline = outlineOf(v.course)
+	v.summary = v.outline[place]
+	return err
+}
+
+func (s *Service) readLesson(ctx context.Context, q *store.Queries, v visit) (Lesson, error) {
+	lessonID, profileID := v.lesson.ID, v.profileID
 	lesson := Lesson{
 		ID: lessonID, CourseID: v.course.ID, Course: summarize(v.course, v.outline, s.deps.Media.ThumbnailURL),
 		Title: v.lesson.Title, Order: v.summary.Order, Locked: v.summary.Locked, Completed: v.summary.Completed,
@@ -118,7 +132,7 @@ func (s *Service) readLesson(ctx context.Context, q *store.Queries, profileID, l
 	lesson.HasQuiz, lesson.HasAssignment, lesson.Instructions = v.lesson.HasQuiz, v.lesson.HasAssignment, v.lesson.Instructions
 	lesson.NextLesson = v.outline.after(v.summary)
 
-	work, err := workOn(ctx, q, lessonID, profileID)
+	work, err := workOn(ctx, q, v.summary, profileID)
 	if err != nil {
 		return Lesson{}, err
 	}
@@ -140,10 +154,17 @@ func (s *Service) readLesson(ctx context.Context, q *store.Queries, profileID, l
 	return lesson, nil
 }
 
-func workOn(ctx context.Context, q *store.Queries, lessonID, profileID uuid.UUID) (store.ListWorkRow, error) {
-	rows, err := q.ListWork(ctx, store.ListWorkParams{LessonID: lessonID, ProfileIds: []uuid.UUID{profileID}})
+func workOn(ctx context.Context, q *store.Queries, lesson LessonSummary, profileID uuid.UUID) (store.ListWorkRow, error) {
+	rows, err := listWork(ctx, q, lesson.ID, lesson.HasQuiz || lesson.HasAssignment, profileID)
 	if err != nil {
 		return store.ListWorkRow{}, err
 	}
 	return rows[0], nil
+}
+
+func listWork(ctx context.Context, q *store.Queries, lessonID uuid.UUID, asksForWork bool, profileIDs ...uuid.UUID) ([]store.ListWorkRow, error) {
+	if !asksForWork {
+		return db.Convert(profileIDs, func(id uuid.UUID) store.ListWorkRow { return store.ListWorkRow{ProfileID: id} }), nil
+	}
+	return q.ListWork(ctx, store.ListWorkParams{LessonID: lessonID, ProfileIds: profileIDs})
 }

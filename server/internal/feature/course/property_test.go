@@ -78,7 +78,14 @@ func checkTotals(t *rapid.T, tm team, courseID uuid.UUID, members []learner) {
 			page := apptest.As[course.Course](response)
 			require.NotEmpty(t, page.Lessons)
 			require.True(t, page.Progress < 100 || page.HasCertificate, "a finished course has its certificate")
+			require.Equal(t, page.LessonCount, count("SELECT published_lessons FROM courses WHERE id = $1", courseID))
+			require.Equal(t, page.CompletedCount, apptest.Scalar[int](tm.Env,
+				"SELECT coalesce(sum(completed), 0) FROM enrollments WHERE profile_id = $1 AND course_id = $2", m.ID, courseID))
 		}
+	}
+	for table, total := range map[string]string{"enrollments": "started", "certificates": "certified"} {
+		require.Equal(t, count("SELECT count(*) FROM "+table+" WHERE course_id = $1", courseID),
+			count("SELECT coalesce(sum("+total+"), 0) FROM course_totals WHERE course_id = $1", courseID))
 	}
 	require.Equal(t, count("SELECT count(*) FROM reviews WHERE course_id = $1", courseID), count("SELECT review_count FROM courses WHERE id = $1", courseID))
 	require.Equal(t, count("SELECT coalesce(sum(stars), 0) FROM reviews WHERE course_id = $1", courseID), count("SELECT review_stars FROM courses WHERE id = $1", courseID))

@@ -60,7 +60,7 @@ func readQuiz(ctx context.Context, q *store.Queries, lesson store.Lesson, work s
 }
 
 func (s *Service) submitQuiz(ctx context.Context, caller api.Caller, in *api.BodyByID[QuizAnswers]) (result QuizResult, err error) {
-	lesson, err := s.study(ctx, caller.ProfileID, in.ID, func(tx pgx.Tx, v visit) error {
+	lesson, err := s.study(ctx, caller.ProfileID, in.ID, func(tx pgx.Tx, v *visit) error {
 		q := store.New(tx)
 		questions, err := q.ListQuestions(ctx, in.ID)
 		if err != nil {
@@ -85,13 +85,13 @@ func (s *Service) submitQuiz(ctx context.Context, caller api.Caller, in *api.Bod
 				result.CorrectIndexes = append(result.CorrectIndexes, question.CorrectIndex)
 			}
 		}
-		return s.settleMember(ctx, tx, v.lesson, v.profileID)
+		return s.settleVisit(ctx, tx, v)
 	})
 	result.Lesson = lesson
 	return result, err
 }
 
-func (s *Service) addAttempt(ctx context.Context, q *store.Queries, v visit, questions []store.QuizQuestion, in QuizAnswers) (store.QuizAttempt, error) {
+func (s *Service) addAttempt(ctx context.Context, q *store.Queries, v *visit, questions []store.QuizQuestion, in QuizAnswers) (store.QuizAttempt, error) {
 	if !v.lesson.HasQuiz || in.Version != v.lesson.QuizVersion {
 		return store.QuizAttempt{}, errQuizChanged
 	}

@@ -28,16 +28,20 @@ type award struct {
 	causeID   uuid.UUID
 }
 
-// settleMember completes a lesson for one member if nothing stands in the way.
-func (s *Service) settleMember(ctx context.Context, tx pgx.Tx, lesson store.Lesson, profileID uuid.UUID) error {
-	st, member := settlement{deps: s.deps, tx: tx}, []uuid.UUID{profileID}
-	if err := st.completeReady(ctx, lesson, member); err != nil || len(st.awards) == 0 {
-		return err
+// settleMember completes a lesson for one member if nothing stands in the way, and tells what that earned.
+func (s *Service) settleMember(ctx context.Context, tx pgx.Tx, lesson store.Lesson, profileID uuid.UUID) ([]award, error) {
+	st := settlement{deps: s.deps, tx: tx}
+	if err := st.completeReady(ctx, lesson, []uuid.UUID{profileID}); err != nil || len(st.awards) == 0 {
+		return nil, err
 	}
-	if err := st.certify(ctx, lesson.CourseID, member); err != nil {
-		return err
+	finisher, err := store.New(tx).FindFinisher(ctx, store.FindFinisherParams{CourseID: lesson.CourseID, ProfileID: profileID})
+	if err != nil {
+		return nil, err
 	}
-	return st.pay(ctx)
+	if err := st.certify(ctx, lesson.CourseID, finisher); err != nil {
+		return nil, err
+	}
+	return st.awards, st.pay(ctx)
 }
 
 // settleCourse follows an edit that may have removed someone's last obstacle, in the given lessons or in the course.
@@ -56,11 +60,11 @@ func (s *Service) settleCourse(ctx context.Context, tx pgx.Tx, course store.Cour
 			return err
 		}
 	}
-	members, err := q.ListUncertifiedMembers(ctx, course.ID)
+	finishers, err := q.ListFinishers(ctx, course.ID)
 	if err != nil {
 		return err
 	}
-	if err := st.certify(ctx, course.ID, members); err != nil {
+	if err := st.certify(ctx, course.ID, finishers); err != nil {
 		return err
 	}
 	return st.pay(ctx)
@@ -82,7 +86,7 @@ func (st *settlement) completeWaiting(ctx context.Context, lessonID uuid.UUID) e
 
 func (st *settlement) completeReady(ctx context.Context, lesson store.Lesson, members []uuid.UUID) error {
 	q := store.New(st.tx)
-	works, err := q.ListWork(ctx, store.ListWorkParams{LessonID: lesson.ID, ProfileIds: members})
+	works, err := listWork(ctx, q, lesson.ID, lesson.HasQuiz || lesson.HasAssignment, members...)
 	var ready []uuid.UUID
 	for _, work := range works {
 		if whatIsMissing(lesson.HasQuiz, lesson.HasAssignment, work) == missingMarkDone {
@@ -99,17 +103,15 @@ func (st *settlement) completeReady(ctx context.Context, lesson store.Lesson, me
 	return err
 }
 
-func (st *settlement) certify(ctx context.Context, courseID uuid.UUID, members []uuid.UUID) error {
-	q := store.New(st.tx)
-	finishers, err := q.ListFinishers(ctx, store.ListFinishersParams{CourseID: courseID, ProfileIds: members})
-	if err != nil || len(finishers) == 0 {
-		return err
+func (st *settlement) certify(ctx context.Context, courseID uuid.UUID, finishers []uuid.UUID) error {
+	if len(finishers) == 0 {
+		return nil
 	}
 	serials := make([]string, len(finishers))
 	for i := range serials {
 		serials[i] = text.NewCode(serialLength)
 	}
-	issued, err := q.IssueCertificates(ctx, store.IssueCertificatesParams{
+	issued, err := store.New(st.tx).IssueCertificates(ctx, store.IssueCertificatesParams{
 		CourseID: courseID, ProfileIds: finishers, Serials: serials, Now: st.deps.Clock.Now(),
 	})
 	if err != nil || len(issued) == 0 {

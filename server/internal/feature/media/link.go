@@ -2,8 +2,6 @@ package media
 
 import (
 	"crypto/hmac"
-	"encoding/base64"
-	"fmt"
 	"net/http"
 	"strconv"
 	"strings"
@@ -45,15 +43,15 @@ func (s *Service) ThumbnailURL(key string) string {
 }
 
 func (s *Service) sign(l link) string {
-	url := s.publicURL + filesPath + l.key + "?expires=" + strconv.FormatInt(l.expires, 10)
+	size := ""
 	if l.size > 0 {
-		url += "&size=" + strconv.FormatInt(l.size, 10)
+		size = "&size=" + strconv.FormatInt(l.size, 10)
 	}
-	return url + "&signature=" + s.signature(l)
+	return s.publicURL + filesPath + l.key + "?expires=" + strconv.FormatInt(l.expires, 10) + size + "&signature=" + s.signature(l)
 }
 
 func (s *Service) signature(l link) string {
-	return base64.RawURLEncoding.EncodeToString(s.linkKey.Sign(fmt.Appendf(nil, "%s %d %d %s", l.method, l.size, l.expires, l.key)))
+	return s.linkKey.Sign(l.method, strconv.FormatInt(l.size, 10), strconv.FormatInt(l.expires, 10), l.key)
 }
 
 func (s *Service) verify(r *http.Request, method string) (link, error) {

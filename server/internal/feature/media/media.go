@@ -35,7 +35,7 @@ type Service struct {
 	files     blob.Store
 	clock     clock.Clock
 	throttle  *throttle.Throttle
-	linkKey   keys.Key
+	linkKey   *keys.Signer
 	publicURL string
 	cleaning  *semaphore.Weighted
 }
@@ -44,7 +44,7 @@ type Service struct {
 func New(pool *pgxpool.Pool, clock clock.Clock, files blob.Store, secret keys.Key, publicURL string) *Service {
 	return &Service{
 		queries: store.New(pool), files: files, clock: clock, throttle: throttle.New(pool, clock),
-		linkKey: secret.For("file links"), publicURL: publicURL, cleaning: semaphore.NewWeighted(picturesAtOnce),
+		linkKey: secret.For("file links").Signer(), publicURL: publicURL, cleaning: semaphore.NewWeighted(picturesAtOnce),
 	}
 }
 

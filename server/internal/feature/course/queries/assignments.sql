@@ -44,5 +44,6 @@ WHERE a.id = @id;
 SELECT count(*)::int FROM grading_queue;
 
 -- name: ListSubmissionsOutOfQueue :many
-SELECT a.id FROM assignments a JOIN lessons l ON l.id = a.lesson_id
-WHERE l.course_id = @course_id AND a.status = 'submitted' AND NOT EXISTS (SELECT FROM grading_queue g WHERE g.id = a.id);
+SELECT a.id FROM assignments a
+WHERE a.lesson_id = ANY(ARRAY(SELECT l.id FROM lessons l WHERE l.course_id = @course_id)) AND a.status = 'submitted'
+  AND (SELECT true FROM grading_queue g WHERE g.id = a.id) IS NULL;

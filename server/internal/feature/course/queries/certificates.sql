@@ -1,13 +1,8 @@
--- name: ListUncertifiedMembers :many
-SELECT e.profile_id FROM enrollments e WHERE e.course_id = @course_id
-EXCEPT SELECT t.profile_id FROM certificates t WHERE t.course_id = @course_id;
-
 -- name: ListFinishers :many
-SELECT p.profile_id
-FROM lesson_progress p JOIN lessons l ON l.id = p.lesson_id
-WHERE p.profile_id = ANY(@profile_ids::uuid[]) AND l.course_id = @course_id AND l.state = 'published'
-GROUP BY p.profile_id
-HAVING count(*) = (SELECT count(*) FROM lessons n WHERE n.course_id = @course_id AND n.state = 'published');
+SELECT e.profile_id FROM uncertified_finishers e WHERE e.course_id = @course_id;
+
+-- name: FindFinisher :many
+SELECT e.profile_id FROM uncertified_finishers e WHERE e.course_id = @course_id AND e.profile_id = @profile_id;
 
 -- name: IssueCertificates :many
 INSERT INTO certificates (id, profile_id, course_id, serial, member_name, course_title, issued_at)

@@ -1,9 +1,8 @@
 -- name: ListStaffCourses :many
 SELECT sqlc.embed(c),
   (SELECT count(*) FROM lessons l WHERE l.course_id = c.id AND l.state <> 'archived')::int AS lesson_count,
-  (SELECT count(*) FROM enrollments e WHERE e.course_id = c.id)::int AS started_count,
-  (SELECT count(*) FROM certificates t WHERE t.course_id = c.id)::int AS certificate_count
-FROM courses c
+  coalesce(t.started, 0)::int AS started_count, coalesce(t.certified, 0)::int AS certificate_count
+FROM courses c LEFT JOIN course_totals t ON t.course_id = c.id
 WHERE (c.position, c.id) > (@after_position::bigint, @after_id::uuid)
 ORDER BY c.position, c.id
 LIMIT @fetch_rows;
@@ -11,9 +10,8 @@ LIMIT @fetch_rows;
 -- name: GetStaffCourse :one
 SELECT sqlc.embed(c),
   (SELECT count(*) FROM lessons l WHERE l.course_id = c.id AND l.state <> 'archived')::int AS lesson_count,
-  (SELECT count(*) FROM enrollments e WHERE e.course_id = c.id)::int AS started_count,
-  (SELECT count(*) FROM certificates t WHERE t.course_id = c.id)::int AS certificate_count
-FROM courses c WHERE c.id = @id;
+  coalesce(t.started, 0)::int AS started_count, coalesce(t.certified, 0)::int AS certificate_count
+FROM courses c LEFT JOIN course_totals t ON t.course_id = c.id WHERE c.id = @id;
 
 -- name: LockCourse :one
 SELECT * FROM courses WHERE id = @id FOR UPDATE;

@@ -12,8 +12,10 @@ SELECT c.id FROM courses c
 WHERE c.id = (SELECT l.course_id FROM lessons l WHERE l.id = @lesson_id) AND c.state = 'published'
 FOR KEY SHARE;
 
--- name: Enroll :exec
-INSERT INTO enrollments (profile_id, course_id, started_at, active_at) VALUES (@profile_id, @course_id, @now, @now)
+-- name: Enroll :execrows
+INSERT INTO enrollments (profile_id, course_id, started_at, active_at)
+SELECT @profile_id, c.id, @now, @now FROM courses c
+WHERE c.id = (SELECT l.course_id FROM lessons l WHERE l.id = @lesson_id) AND c.state = 'published' FOR KEY SHARE
 ON CONFLICT (profile_id, course_id) DO UPDATE SET active_at = excluded.active_at;
 
 -- name: LockEnrollment :one
