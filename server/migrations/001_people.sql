@@ -34,7 +34,7 @@ CREATE TABLE profiles (
   id uuid PRIMARY KEY,
   auth_uid uuid NOT NULL UNIQUE REFERENCES accounts ON DELETE CASCADE,
   display_name text NOT NULL,
-  search_name text NOT NULL GENERATED ALWAYS AS (fold(display_name)) STORED,
+  search_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (fold(display_name)) STORED,
   visibility visibility NOT NULL DEFAULT 'shown',
   avatar_key text,
   bio text NOT NULL DEFAULT '',

@@ -7,7 +7,6 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
-	"runtime/debug"
 	"syscall"
 
 	"ttc/internal/app"
@@ -27,10 +26,6 @@ type serveCommand struct {
 }
 
 func (c *serveCommand) Run() error {
-	if os.Getenv("GOGC") == "" {
-		// The live heap is a few megabytes, so at Go's default the collector would run many times a second.
-		debug.SetGCPercent(300)
-	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM, syscall.SIGHUP)
 	defer stop()
 	if err := c.run(ctx); ctx.Err() == nil {

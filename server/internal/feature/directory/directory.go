@@ -6,6 +6,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"ttc/internal/feature/access"
@@ -56,18 +57,54 @@ type Profile struct {
 
 type searchRequest struct {
 	page.Request
-	Query string `query:"q" maxLength:"100" doc:"Parts of the name, in any order. Case and accents don't matter."`
+	Query string `query:"q" maxLength:"100" doc:"Parts of the name, in any order. Case and accents don't matter. Names that start with it come first."`
 }
 
-func (s *Service) find(ctx context.Context, browse store.BrowseParams) ([]store.BrowseRow, error) {
-	longest, isIndexed := text.BestForIndex(browse.Words)
-	if !isIndexed {
-		return s.queries.Browse(ctx, browse)
+// A cursor's number tells which of the two parts of a search it stands in.
+const (
+	startsWithQuery = iota + 1
+	holdsQuery
+)
+
+type match struct {
+	store.BrowseRow
+	part int64
+}
+
+func (s *Service) findStarting(ctx context.Context, viewerID uuid.UUID, in *searchRequest, after page.Key) ([]match, error) {
+	rows, err := s.queries.ListStarting(ctx, store.ListStartingParams{ViewerID: viewerID, Typed: in.Query, AfterName: after.Text, AfterID: after.ID, RowLimit: in.Fetch()})
+	return db.Convert(rows, func(row store.ListStartingRow) match { return match{store.BrowseRow(row), startsWithQuery} }), err
+}
+
+func (s *Service) findOthers(ctx context.Context, viewerID uuid.UUID, in *searchRequest, after page.Key) ([]match, error) {
+	words := strings.Fields(in.Query)
+	longest, isIndexed := text.BestForIndex(words)
+	switch {
+	case len(words) == 0:
+		return nil, nil
+	case !isIndexed:
+		rows, err := s.queries.Browse(ctx, store.BrowseParams{
+			ViewerID: viewerID, Typed: in.Query, Words: words, AfterName: after.Text, AfterID: after.ID, RowLimit: in.Fetch(),
+		})
+		return db.Convert(rows, func(row store.BrowseRow) match { return match{row, holdsQuery} }), err
 	}
-	found, err := s.queries.Search(ctx, store.SearchParams{
-		ViewerID: browse.ViewerID, LongestWord: longest, Words: browse.Words, AfterName: browse.AfterName, AfterID: browse.AfterID, RowLimit: browse.RowLimit,
+	rows, err := s.queries.Search(ctx, store.SearchParams{
+		ViewerID: viewerID, Typed: in.Query, Words: words, LongestWord: longest, LastWord: words[len(words)-1],
+		AfterName: after.Text, AfterID: after.ID, RowLimit: in.Fetch(),
 	})
-	return db.Convert(found, func(row store.SearchRow) store.BrowseRow { return store.BrowseRow(row) }), err
+	return db.Convert(rows, func(row store.SearchRow) match { return match{store.BrowseRow(row), holdsQuery} }), err
+}
+
+func (s *Service) find(ctx context.Context, viewerID uuid.UUID, in *searchRequest, after page.Key) ([]match, error) {
+	if after.Number == holdsQuery {
+		return s.findOthers(ctx, viewerID, in, after)
+	}
+	starting, err := s.findStarting(ctx, viewerID, in, after)
+	if err != nil || len(starting) == int(in.Fetch()) {
+		return starting, err
+	}
+	others, err := s.findOthers(ctx, viewerID, in, page.Key{})
+	return append(starting, others...), err
 }
 
 func (s *Service) list(ctx context.Context, caller api.Caller, in *searchRequest) (page.Page[ListedMember], error) {
@@ -75,11 +112,10 @@ func (s *Service) list(ctx context.Context, caller api.Caller, in *searchRequest
 	if err != nil {
 		return page.Page[ListedMember]{}, err
 	}
-	rows, err := s.find(ctx, store.BrowseParams{
-		ViewerID: caller.ProfileID, Words: strings.Fields(in.Query), AfterName: after.Text, AfterID: after.ID, RowLimit: in.Fetch(),
-	})
-	return page.Of(in.Request, rows, func(row store.BrowseRow) (ListedMember, page.Key) {
-		return ListedMember{s.deps.Access.PersonOf(row.ID, row.DisplayName, row.AvatarKey, row.Role), row.Bio}, page.Key{Text: row.SortName, ID: row.ID}
+	rows, err := s.find(ctx, caller.ProfileID, in, after)
+	return page.Of(in.Request, rows, func(row match) (ListedMember, page.Key) {
+		return ListedMember{s.deps.Access.PersonOf(row.ID, row.DisplayName, row.AvatarKey, row.Role), row.Bio},
+			page.Key{Number: row.part, Text: row.SortName, ID: row.ID}
 	}), err
 }
 

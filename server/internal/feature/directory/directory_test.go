@@ -66,3 +66,15 @@ func TestAProfileShowsLevelAndStaffButNoEmail(t *testing.T) {
 		reader.Get("/members/"+outsider.ID.String()).Fails(http.StatusNotFound, "not_found")
 	}
 }
+
+func TestNamesThatStartWithTheSearchComeFirst(t *testing.T) {
+	t.Parallel()
+	env := apptest.New(t)
+	expected := []string{"Mar", "Marc Roux", "Márta Kiss", "Amar Said", "Omar Diop", "Zoé Martin"}
+	for _, name := range expected {
+		env.Member(apptest.JSON{"displayName": name})
+	}
+	for _, query := range []string{"ma", "MAR"} {
+		assert.Equal(t, expected, namesFound(env.Owner(), query))
+	}
+}
