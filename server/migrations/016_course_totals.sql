@@ -6,6 +6,11 @@ CREATE TABLE course_totals (
   certified int NOT NULL
 );
 
+CREATE TABLE lesson_totals (
+  lesson_id uuid PRIMARY KEY REFERENCES lessons ON DELETE CASCADE,
+  completed int NOT NULL
+);
+
 -- +goose StatementBegin
 CREATE FUNCTION count_lesson() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE change int = (NEW.state = 'published' IS TRUE)::int - (OLD.state = 'published' IS TRUE)::int;
@@ -33,10 +38,18 @@ BEGIN
   ON CONFLICT (course_id) DO UPDATE SET started = t.started + excluded.started, certified = t.certified + excluded.certified;
   RETURN NULL;
 END $$;
+
+CREATE FUNCTION count_completion() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO lesson_totals AS t VALUES (coalesce(NEW.lesson_id, OLD.lesson_id), CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END)
+  ON CONFLICT (lesson_id) DO UPDATE SET completed = t.completed + excluded.completed;
+  RETURN NULL;
+END $$;
 -- +goose StatementEnd
 CREATE TRIGGER count_lesson AFTER INSERT OR DELETE OR UPDATE OF state ON lessons FOR EACH ROW EXECUTE FUNCTION count_lesson();
 CREATE TRIGGER count_progress AFTER INSERT ON lesson_progress FOR EACH ROW EXECUTE FUNCTION count_progress();
--- All of a course's learners share its row, so it is taken last, at the commit.
+-- All learners share the rows of the totals, so those are taken last, at the commit.
+CREATE CONSTRAINT TRIGGER count_completion AFTER INSERT OR DELETE ON lesson_progress INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION count_completion();
 CREATE CONSTRAINT TRIGGER count_learner AFTER INSERT OR DELETE ON enrollments INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION count_learner();
 CREATE CONSTRAINT TRIGGER count_learner AFTER INSERT OR DELETE ON certificates INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION count_learner();
 

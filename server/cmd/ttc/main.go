@@ -24,6 +24,8 @@ type commands struct {
 	Backup      backupCommand      `cmd:"" help:"Back up the team now. The server may be running."`
 	Restore     restoreCommand     `cmd:"" help:"Bring a team back from its backups."`
 	RecoveryKey recoveryKeyCommand `cmd:"" help:"Print the key that opens the backups."`
+
+	RecoverOwner recoverOwnerCommand `cmd:"" help:"Let a locked-out owner back in, or name a new one. The server may be running."`
 }
 
 func main() {

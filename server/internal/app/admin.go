@@ -16,7 +16,8 @@ import (
 const zoneInterval = 5 * time.Second
 
 func (a *App) addAdministration(router *api.Router) {
-	audit.New(a.Pool, a.Clock, a.Log).Register(router)
+	a.Audit = audit.New(a.Pool, a.Clock, a.Log)
+	a.Audit.Register(router)
 	dashboard.New(a.Pool, a.Clock).Register(router)
 	roster.New(roster.Deps{
 		Pool: a.Pool, Clock: a.Clock, Settings: a.Settings, Media: a.Media, Members: a.Members, Auth: a.Auth,

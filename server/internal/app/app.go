@@ -17,6 +17,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"ttc/internal/feature/access"
+	"ttc/internal/feature/audit"
 	"ttc/internal/feature/auth"
 	"ttc/internal/feature/backup"
 	"ttc/internal/feature/board"
@@ -104,6 +105,7 @@ type App struct {
 	Backup        *backup.Service
 	Team          *team.Service
 	Moderation    *moderation.Service
+	Audit         *audit.Service
 }
 
 // New wires the app. It touches neither database nor disk, so an empty Config is enough for the OpenAPI document.

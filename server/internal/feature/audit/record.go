@@ -79,3 +79,8 @@ func asError(failure *fault.Error) error {
 	}
 	return failure
 }
+
+// RecordRecovery notes that whoever runs the server let this owner in.
+func (s *Service) RecordRecovery(ctx context.Context, ownerID uuid.UUID) error {
+	return s.record(ctx, api.Op{ID: "recoverOwner", Access: api.Owner}, api.Caller{ProfileID: ownerID}, &api.None{}, func(context.Context) *fault.Error { return nil })
+}

@@ -113,18 +113,25 @@ func (c *Credentials) issueResetCode(ctx context.Context, caller api.Caller, in 
 	if err := c.CheckPassword(ctx, caller, in.Body.Password); err != nil {
 		return ResetCode{}, err
 	}
-	return db.InTx(ctx, c.pool, func(tx pgx.Tx) (ResetCode, error) {
-		q, now := store.New(tx), c.clock.Now()
-		account, err := q.GetAccount(ctx, in.Body.MemberID)
+	code, _, err := c.IssueResetCode(ctx, in.Body.MemberID, caller.ProfileID)
+	return code, err
+}
+
+// IssueResetCode gives a code and the email to use it with. Its member is told of it.
+func (s *Service) IssueResetCode(ctx context.Context, memberID, issuerID uuid.UUID) (code ResetCode, email string, err error) {
+	err = db.Transact(ctx, s.pool, func(tx pgx.Tx) error {
+		q, now := store.New(tx), s.clock.Now()
+		account, err := q.GetAccount(ctx, memberID)
 		if err != nil {
-			return ResetCode{}, err
+			return err
 		}
-		code, err := c.newCode(ctx, tx, account.ID, resetLetter, "")
-		if err != nil {
-			return ResetCode{}, err
+		if code.Code, err = s.newCode(ctx, tx, account.ID, resetLetter, ""); err != nil {
+			return err
 		}
-		return ResetCode{code, now.Add(codeLifetime)}, q.RecordIssue(ctx, store.RecordIssueParams{ProfileID: account.ProfileID, IssuerID: caller.ProfileID, Now: now})
+		email, code.ExpiresAt = account.Email, now.Add(codeLifetime)
+		return q.RecordIssue(ctx, store.RecordIssueParams{ProfileID: memberID, IssuerID: issuerID, Now: now})
 	})
+	return code, email, err
 }
 
 func (c *Credentials) listIssuedCodes(ctx context.Context, caller api.Caller, _ *api.None) (IssuedCodes, error) {

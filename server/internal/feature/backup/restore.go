@@ -8,8 +8,6 @@ import (
 	"slices"
 	"sync"
 
-	"github.com/jackc/pgx/v5"
-
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/pgdump"
@@ -116,7 +114,7 @@ func (s *Service) finish(ctx context.Context, r Restoration, marks [][]byte) err
 		func() error { return s.eraseReplacedFiles(ctx, r) },
 		func() error { return exec("ANALYZE") },
 		func() error { return db.Migrate(ctx, s.deps.Pool, migrations.Files) },
-		func() error { return s.nameOwner(ctx, r.OwnerEmail) },
+		func() error { return s.deps.Members.NameOwner(ctx, r.OwnerEmail) },
 		func() error { return s.repeatDeletions(ctx, marks) },
 		func() error { return s.deps.Media.Sweep(ctx) },
 		r.Settle,
@@ -138,19 +136,6 @@ func (s *Service) eraseReplacedFiles(ctx context.Context, r Restoration) error {
 		}
 		return s.deps.Files.Delete(ctx, key)
 	})
-}
-
-func (s *Service) nameOwner(ctx context.Context, email string) error {
-	if email == "" {
-		return nil
-	}
-	people, err := s.queries.GetOwnerAndHeir(ctx, email)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return fmt.Errorf("the backup has no approved member with the email %s", email)
-	} else if err != nil || people.OwnerID == people.HeirID {
-		return err
-	}
-	return s.deps.Members.HandOver(ctx, people.OwnerID, people.HeirID)
 }
 
 func (s *Service) repeatDeletions(ctx context.Context, marks [][]byte) error {

@@ -2,6 +2,8 @@ package member
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"net/http"
 
 	"github.com/google/uuid"
@@ -45,4 +47,25 @@ func (s *Service) HandOver(ctx context.Context, ownerID, heirID uuid.UUID) error
 		}
 		return err
 	})
+}
+
+// OwnerID tells who owns the team.
+func (s *Service) OwnerID(ctx context.Context) (uuid.UUID, error) { return s.queries.GetOwnerID(ctx) }
+
+// NameOwner hands the team over without its owner, for whoever runs the server. An empty email changes nothing.
+func (s *Service) NameOwner(ctx context.Context, email string) error {
+	if email == "" {
+		return nil
+	}
+	heirID, err := s.queries.FindApproved(ctx, email)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return fmt.Errorf("no approved member has the email %s", email)
+	} else if err != nil {
+		return err
+	}
+	ownerID, err := s.OwnerID(ctx)
+	if err != nil || ownerID == heirID {
+		return err
+	}
+	return s.HandOver(ctx, ownerID, heirID)
 }

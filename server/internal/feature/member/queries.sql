@@ -109,3 +109,9 @@ WHERE awaited_sponsor_id IS NOT NULL AND awaited_sponsor_id = ANY(@branch::uuid[
 
 -- name: AwaitInstead :exec
 UPDATE profiles SET awaited_sponsor_id = sqlc.narg(above_id) WHERE awaited_sponsor_id = @withdrawn_id::uuid;
+
+-- name: GetOwnerID :one
+SELECT id FROM profiles WHERE role = 'staff' AND is_owner;
+
+-- name: FindApproved :one
+SELECT p.id FROM profiles p JOIN accounts a ON a.id = p.auth_uid WHERE a.email = lower(trim(@email::text)) AND p.status = 'approved';

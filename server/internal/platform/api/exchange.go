@@ -4,6 +4,7 @@ import (
 	"context"
 	"net/http"
 
+	"github.com/danielgtaylor/huma/v2"
 	"github.com/go-chi/chi/v5/middleware"
 )
 
@@ -44,4 +45,22 @@ func UserAgent(ctx context.Context) string {
 		return current.request.UserAgent()
 	}
 	return ""
+}
+
+// The alias lets it be embedded beside a method named Context.
+type humaContext = huma.Context
+
+// answering carries the exchange to the handler.
+type answering struct {
+	humaContext
+	ctx context.Context
+}
+
+func (a answering) Context() context.Context { return a.ctx }
+
+// SetStatus leaves a 200 to the first write, so that the body can still state its length.
+func (a answering) SetStatus(status int) {
+	if status != http.StatusOK {
+		a.humaContext.SetStatus(status)
+	}
 }

@@ -5,7 +5,9 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"strconv"
 	"strings"
+	"sync"
 
 	"github.com/danielgtaylor/huma/v2"
 	"github.com/go-json-experiment/json"
@@ -31,14 +33,7 @@ var (
 
 // jsonFormat tidies every string as it is read, so that limits count what is stored and no field can be forgotten.
 var jsonFormat = huma.Format{
-	// Written piece by piece, a list would take a system call for each few kilobytes.
-	Marshal: func(w io.Writer, value any) error {
-		encoded, err := json.Marshal(value)
-		if err == nil {
-			_, err = w.Write(encoded)
-		}
-		return err
-	},
+	Marshal: writeWhole,
 	Unmarshal: func(data []byte, into any) error {
 		if _, forValidation := into.(*any); forValidation {
 			if isTooIntricate(data) {
@@ -66,6 +61,21 @@ var (
 		return nil
 	}))
 )
+
+var buffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
+// writeWhole gathers an answer first. Piece by piece, and without its length, it would take several more system calls.
+func writeWhole(w io.Writer, value any) error {
+	buffer := buffers.Get().(*bytes.Buffer)
+	defer buffers.Put(buffer)
+	buffer.Reset()
+	if err := json.MarshalWrite(buffer, value); err != nil {
+		return err
+	}
+	w.(http.ResponseWriter).Header().Set("Content-Length", strconv.Itoa(buffer.Len()))
+	_, err := w.Write(buffer.Bytes())
+	return err
+}
 
 func isTooIntricate(data []byte) bool {
 	decoder := jsontext.NewDecoder(bytes.NewBuffer(data))

@@ -147,7 +147,7 @@ func (r *Router) guard(op Op) func(huma.Context, func(huma.Context)) {
 			extendDeadlines(w)
 		}
 		w.Header().Set("Cache-Control", "no-store")
-		next(huma.WithContext(hc, context.WithValue(ctx, exchangeKey{}, &exchange{caller, req, w})))
+		next(answering{hc, context.WithValue(ctx, exchangeKey{}, &exchange{caller, req, w})})
 	}
 }
 

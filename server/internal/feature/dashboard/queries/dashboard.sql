@@ -15,16 +15,14 @@ SELECT (v.day - @first_day::date)::int AS day, v.gap, sum(v.members)::int AS mem
 FROM visits v WHERE v.day > sqlc.arg(first_day)::date - sqlc.arg(lead_in)::int GROUP BY v.day, v.gap;
 
 -- name: ListCompletions :many
-SELECT c.id, c.title, c.position,
-  (SELECT count(*) FROM enrollments e WHERE e.course_id = c.id) AS started,
-  (SELECT count(*) FROM certificates f WHERE f.course_id = c.id) AS finished
-FROM courses c WHERE c.state = 'published' AND (c.position, c.id) > (@after_position::bigint, @after_id::uuid)
+SELECT c.id, c.title, c.position, coalesce(t.started, 0)::bigint AS started, coalesce(t.certified, 0)::bigint AS finished
+FROM courses c LEFT JOIN course_totals t ON t.course_id = c.id WHERE c.state = 'published' AND (c.position, c.id) > (@after_position::bigint, @after_id::uuid)
 ORDER BY c.position, c.id LIMIT @row_limit;
 
 -- name: CountStarters :one
-SELECT (SELECT count(*) FROM enrollments e WHERE e.course_id = c.id) FROM courses c WHERE c.id = @id;
+SELECT coalesce(t.started, 0)::bigint FROM courses c LEFT JOIN course_totals t ON t.course_id = c.id WHERE c.id = @id;
 
 -- name: ListSteps :many
-SELECT l.id, l.title, (SELECT count(*) FROM lesson_progress p WHERE p.lesson_id = l.id) AS completed,
+SELECT l.id, l.title, coalesce((SELECT t.completed FROM lesson_totals t WHERE t.lesson_id = l.id), 0)::bigint AS completed,
   (SELECT count(*) FROM assignments a WHERE l.has_assignment AND a.lesson_id = l.id AND a.status = 'submitted') AS awaiting_grade
 FROM lessons l WHERE l.course_id = @course_id AND l.state = 'published' ORDER BY l.position, l.id;
