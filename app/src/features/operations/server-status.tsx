@@ -30,7 +30,7 @@ export function ServerStatus() {
   if (isWatching !== isRequested) setIsWatching(isRequested);
   return (
     <View className="gap-3">
-      <Text variant="heading">{t('server.title')}</Text>
+      <Text variant="title">{t('server.title')}</Text>
       <Loaded query={query}>
         {({ backup, disk }) => (
           <>
