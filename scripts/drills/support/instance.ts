@@ -77,6 +77,8 @@ export class Instance {
   /** Its private Postgres. */
   get postgres() {
     const lines = readFileSync(path.join(this.dataDir, 'postgres/data/postmaster.pid'), 'utf8').split('\n');
+    // Read while it is being written, the file would give pid 0, which stands for the whole process group.
+    if (lines.length < 5) throw new Error('Postgres is still starting.');
     return { pid: Number(lines[0]), url: `postgres://ttc@/postgres?port=5432&host=${lines[4]}` };
   }
 }
