@@ -11,3 +11,6 @@ export function watchForeground(listener: (isInFront: boolean) => void) {
 
 /** Names the browser's tab. */
 export const setWindowTitle: (title: string) => void = () => undefined;
+
+/** Has a browser ask before its tab is closed or reloaded, until the returned function is called. */
+export const guardAgainstClosing = (): (() => void) => () => undefined;

@@ -16,3 +16,9 @@ export const watchForeground: typeof native.watchForeground = (listener) =>
 export const setWindowTitle: typeof native.setWindowTitle = (title) => {
   document.title = title;
 };
+
+export const guardAgainstClosing: typeof native.guardAgainstClosing = () => {
+  const ask = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+};
