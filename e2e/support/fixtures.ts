@@ -10,6 +10,8 @@ interface WorkerFixtures {
   server: Server;
   /** The team on `server`, with its owner. */
   team: Team;
+  /** A server with the demo team, for each worker that asks for one. */
+  demoServer: Server;
 }
 
 interface TestFixtures {
@@ -21,8 +23,8 @@ interface TestFixtures {
 
 useProjectEnvironment();
 
-async function serve(use: (server: Server) => Promise<void>) {
-  const server = await startScratchServer(['--web', path.resolve(process.env.TTC_WEB ?? webDir)]);
+async function serve(use: (server: Server) => Promise<void>, ...flags: string[]) {
+  const server = await startScratchServer([...flags, '--web', path.resolve(process.env.TTC_WEB ?? webDir)]);
   await use(server);
   await server.stop();
   expect(server.output(), 'the server logged no error').not.toContain('level=ERROR');
@@ -31,6 +33,7 @@ async function serve(use: (server: Server) => Promise<void>) {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [({}, use) => serve(use), { scope: 'worker' }],
   team: [async ({ server }, use) => use(await Team.create(server)), { scope: 'worker' }],
+  demoServer: [({}, use) => serve(use, '--demo'), { scope: 'worker' }],
   emptyServer: ({}, use) => serve(use),
   baseURL: ({ team }, use) => use(team.owner.api.origin),
   anotherPage: async ({ browser }, use) => {
