@@ -123,8 +123,9 @@ test('acceptance 5: the last lesson brings a certificate, 50 points and a pictur
 test('a quiz asks for missing answers, and a retry after a lost reply counts once', async ({ page, team }) => {
   const { member, lessonId } = await openCourse(page, team, [{ title: 'Welcome', questions: quizOf(2) }]);
   await openFirstStep(page);
+  await page.setViewportSize({ width: 320, height: 480 });
   await answerQuiz(page, 0, 1);
-  await expect(shown(page, 'Choose an answer.')).toHaveCount(1);
+  await expect(shown(page, 'Choose an answer.')).toBeInViewport();
 
   await loseNextReply(page, `**/lessons/${lessonId}/quiz`);
   const lost = page.waitForEvent('requestfailed');
@@ -166,10 +167,10 @@ test('an assignment keeps its draft and photos through a restart and a redo', as
   await answer.fill('Here it is.');
   const photo = await samplePhoto(800, 600);
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photos').click();
+  await button(page, /^Add photos/).click();
   await (await chooser).setFiles([photo, photo, photo, photo]);
-  await expect(button(page, 'Remove photo')).toHaveCount(3);
-  await expect(button(page, 'Add photos')).toHaveCount(0);
+  await expect(button(page, /^Remove photo/)).toHaveCount(3);
+  await expect(button(page, /^Add photos/)).toHaveCount(0);
 
   await page.reload();
   await expect(answer).toHaveValue('Here it is.');

@@ -162,10 +162,12 @@ test('only a change of direction reloads, once, and the sign-in and drafts stay'
   const person = await openAs('/profile');
   await type('About me', 'Half a thought');
   await go('/settings');
-  await press('Français');
+  await press(/^Language/);
+  await tick('Français', 'radio');
   await see('Langue');
   expect(reloadAppAsync).not.toHaveBeenCalled();
-  await fireEvent.press(await button('العربية'));
+  await press(/^Langue/);
+  await tick('العربية', 'radio');
   await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
   expect(I18nManager.forceRTL).toHaveBeenLastCalledWith(true);
 

@@ -38,7 +38,7 @@ export function Count({ value }: { value: number }) {
   if (value === 0) return null;
   return (
     <View className="min-h-5 min-w-5 justify-center rounded-full bg-accent px-1.5">
-      <Text variant="caption" tone="on-accent" center>
+      <Text variant="caption" tone="on-accent" center maxFontSizeMultiplier={1.3}>
         {value > 99 ? `${formatNumber(99)}+` : formatNumber(value)}
       </Text>
     </View>

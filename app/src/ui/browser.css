@@ -24,3 +24,8 @@ input:focus-visible,
 textarea:focus-visible {
   outline-offset: -1px;
 }
+
+/* A screen's title takes the focus only as a starting point. */
+:is(h1, h2):focus-visible {
+  outline: none;
+}

@@ -13,6 +13,22 @@ interface ChoiceProps {
   role?: 'radio' | 'checkbox';
 }
 
+/** The box or dot alone, for a row that is itself the control. */
+export function Mark({ role, checked }: Pick<ChoiceProps, 'role' | 'checked'>) {
+  return (
+    <View
+      className={cx(
+        'h-[22px] w-[22px] items-center justify-center border-2',
+        role === 'radio' ? 'rounded-full' : 'rounded-sm',
+        checked ? 'border-accent bg-accent' : 'border-outline',
+      )}
+    >
+      {checked && role === 'radio' && <View className="h-2 w-2 rounded-full bg-on-accent" />}
+      {checked && role === 'checkbox' && <Icon icon={Check} size={16} tone="on-accent" />}
+    </View>
+  );
+}
+
 export function Choice({ label, checked, onPress, role = 'radio' }: ChoiceProps) {
   return (
     <Pressable
@@ -25,16 +41,7 @@ export function Choice({ label, checked, onPress, role = 'radio' }: ChoiceProps)
         checked ? 'border-accent bg-accent-soft' : 'border-line bg-surface',
       )}
     >
-      <View
-        className={cx(
-          'h-[22px] w-[22px] items-center justify-center border-2',
-          role === 'radio' ? 'rounded-full' : 'rounded-sm',
-          checked ? 'border-accent bg-accent' : 'border-outline',
-        )}
-      >
-        {checked && role === 'radio' && <View className="h-2 w-2 rounded-full bg-on-accent" />}
-        {checked && role === 'checkbox' && <Icon icon={Check} size={16} tone="on-accent" />}
-      </View>
+      <Mark role={role} checked={checked} />
       <Text userText className="shrink">
         {label}
       </Text>

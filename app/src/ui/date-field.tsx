@@ -7,6 +7,7 @@ import { localeOf } from '@/core/i18n/language';
 import { DateInput, type DateInputProps } from '@/platform/date-input';
 
 import { IconButton } from './button';
+import { FieldBox } from './field-box';
 import { Text, useTextStyle } from './text';
 import { cx, useUiLocale } from './theme';
 
@@ -24,7 +25,7 @@ export function DateField({ error, clearable, className, ...input }: DateFieldPr
   const errorId = useId();
   const textStyle = useTextStyle({ variant: 'body' });
   return (
-    <View className={cx('gap-1.5', className)}>
+    <FieldBox error={error} noteId={errorId} className={cx('gap-1.5', className)}>
       <Text variant="label">{input.label}</Text>
       <View className="flex-row items-start gap-1">
         <View className="min-w-0 flex-1">
@@ -46,11 +47,6 @@ export function DateField({ error, clearable, className, ...input }: DateFieldPr
           </View>
         ) : null}
       </View>
-      {error ? (
-        <Text id={errorId} role="alert" variant="small" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    </FieldBox>
   );
 }

@@ -1,10 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ComponentRef, type Ref, useId, useState } from 'react';
+import { type ComponentRef, type Ref, useId, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { IconButton } from './button';
 import { countCharacters } from './characters';
+import { FieldBox } from './field-box';
 import { Text, useTextStyle } from './text';
 import { cx, useColors, useUiLocale } from './theme';
 
@@ -19,6 +20,8 @@ const keyboards = {
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
 } satisfies Record<string, TextInputProps>;
 
+type Input = ComponentRef<typeof TextInput>;
+
 interface FieldProps extends TextInputProps {
   label: string;
   value: string;
@@ -29,7 +32,7 @@ interface FieldProps extends TextInputProps {
   onSubmit?: () => void;
   rows?: number;
   kind?: keyof typeof keyboards;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+  ref?: Ref<Input>;
 }
 
 export function Field({
@@ -41,25 +44,43 @@ export function Field({
   rows = 4,
   kind = 'text',
   className,
+  ref,
   ...input
 }: FieldProps) {
   const { words, formatNumber } = useUiLocale();
   const colors = useColors();
   const noteId = useId();
+  const textInput = useRef<Input>(null);
+  useImperativeHandle<Input | null, Input | null>(ref, () => textInput.current, []);
   const [isRevealed, setIsRevealed] = useState(false);
   const textStyle = useTextStyle({ variant: kind === 'text' ? 'body' : 'label' }, input.value);
   const isPassword = kind.endsWith('password');
   const length = limit ? countCharacters(input.value) : 0;
-  const note = error ?? hint;
 
   return (
-    <View className={cx('gap-1.5', className)}>
-      <Text variant="label">{label}</Text>
+    <FieldBox
+      error={error}
+      hint={hint}
+      noteId={noteId}
+      onReveal={() => textInput.current?.focus()}
+      className={cx('gap-1.5', className)}
+    >
+      <View className="flex-row items-end justify-between gap-2">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {limit !== undefined && length > limit * 0.8 && (
+          <Text variant="caption" tone={length > limit ? 'danger' : 'muted'}>
+            {`${formatNumber(length)}/${formatNumber(limit)}`}
+          </Text>
+        )}
+      </View>
       <View className="justify-center">
         <TextInput
+          ref={textInput}
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={note ? noteId : undefined}
+          aria-describedby={(error ?? hint) ? noteId : undefined}
           placeholderTextColor={colors.muted}
           secureTextEntry={isPassword && !isRevealed}
           onSubmitEditing={input.multiline ? undefined : () => onSubmit?.()}
@@ -85,16 +106,6 @@ export function Field({
           </View>
         )}
       </View>
-      {note ? (
-        <Text id={noteId} role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'}>
-          {note}
-        </Text>
-      ) : null}
-      {limit !== undefined && length > limit * 0.8 && (
-        <Text variant="caption" tone={length > limit ? 'danger' : 'muted'} className="self-end">
-          {`${formatNumber(length)}/${formatNumber(limit)}`}
-        </Text>
-      )}
-    </View>
+    </FieldBox>
   );
 }

@@ -5,11 +5,13 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from './text';
 import { cx, useColors, useUiLocale } from './theme';
 
+const fills = { accent: 'accent', gold: 'gold-bright', danger: 'danger' } as const;
+
 interface ProgressProps {
   percent: number;
   /** The name that a screen reader says. */
   label: string;
-  tone?: 'accent' | 'gold';
+  tone?: keyof typeof fills;
 }
 
 const clamp = (percent: number) => Math.min(100, Math.max(0, Math.round(percent)));
@@ -25,13 +27,11 @@ const semantics = (value: number, label: string) =>
   }) as const;
 
 export function ProgressBar({ percent, label, tone = 'accent' }: ProgressProps) {
+  const colors = useColors();
   const value = clamp(percent);
   return (
     <View {...semantics(value, label)} className="h-2 flex-row overflow-hidden rounded-full bg-line">
-      <View
-        className={cx('rounded-full', tone === 'gold' ? 'bg-gold-bright' : 'bg-accent')}
-        style={{ width: `${value}%` }}
-      />
+      <View className="rounded-full" style={{ width: `${value}%`, backgroundColor: colors[fills[tone]] }} />
     </View>
   );
 }
@@ -58,7 +58,7 @@ export function ProgressRing({
           {value > 0 && (
             <Circle
               {...ring}
-              stroke={colors[tone === 'gold' ? 'gold-bright' : 'accent']}
+              stroke={colors[fills[tone]]}
               strokeLinecap="round"
               strokeDasharray={[(length * value) / 100, length]}
             />

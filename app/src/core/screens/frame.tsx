@@ -4,6 +4,7 @@ import { createContext, type ReactNode, use, useCallback, useState } from 'react
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenFocus } from '@/platform/focus';
 import { setWindowTitle } from '@/platform/presence';
 import { IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -12,6 +13,9 @@ import { cx, useIsWide, useUiLocale } from '@/ui/theme';
 import { refreshScreen } from '../queries';
 
 const widths = { narrow: 'max-w-lg', column: 'max-w-2xl lg:max-w-3xl', wide: 'max-w-6xl' };
+
+/** The most characters of a large title that fit on a phone, beside the header's buttons. */
+const shortTitle = 12;
 
 export interface FrameProps {
   title: string;
@@ -49,6 +53,7 @@ export function Frame({ title, back, leading, actions, isPane, footer, width, ch
   const { words } = useUiLocale();
   const tabAction = use(TabActionContext);
   const isFocused = useIsFocused();
+  const screen = useScreenFocus(isFocused);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isAboveTabs = (useSegments() as string[]).includes('(tabs)') && !isWide;
@@ -57,6 +62,7 @@ export function Frame({ title, back, leading, actions, isPane, footer, width, ch
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View
+        ref={screen}
         role={isPane ? 'region' : 'main'}
         aria-label={isPane ? title : undefined}
         // In a browser, the keyboard could otherwise reach the tabs behind this one.
@@ -76,7 +82,8 @@ export function Frame({ title, back, leading, actions, isPane, footer, width, ch
           ) : null}
           {leading ? <View className="me-2">{leading}</View> : null}
           <Text
-            variant={isPane || (back && !isWide) ? 'title' : 'display'}
+            variant={isPane || (!isWide && (back || title.length > shortTitle)) ? 'title' : 'display'}
+            maxFontSizeMultiplier={1.4}
             aria-level={isPane ? 2 : 1}
             userText
             numberOfLines={3}

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Scroller } from '@/ui/scroller';
 import { cx } from '@/ui/theme';
 
 import { columnOf, Frame, type FrameProps, useRefreshControl } from './frame';
@@ -7,9 +8,9 @@ import { columnOf, Frame, type FrameProps, useRefreshControl } from './frame';
 export function Screen({ children, ...frame }: FrameProps) {
   return (
     <Frame {...frame}>
-      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={useRefreshControl()}>
+      <Scroller refreshControl={useRefreshControl()}>
         <View className={cx(columnOf(frame.width), 'gap-4 pb-8 pt-1')}>{children}</View>
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

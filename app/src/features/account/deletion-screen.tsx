@@ -10,7 +10,6 @@ import { isolate, useI18n } from '@/core/i18n';
 import { Submit } from '@/core/screens/submit';
 import { signOut } from '@/core/session/session';
 import { SignInForm } from '@/features/auth';
-import { LanguageChoice } from '@/features/member';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
@@ -37,7 +36,6 @@ export function DeletionScreen() {
           <Text tone="muted">{t('deletion.signIn')}</Text>
           <SignInForm />
           <Effects isStaff={false} />
-          <LanguageChoice />
         </>
       }
     >

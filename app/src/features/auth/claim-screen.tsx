@@ -9,16 +9,16 @@ import { useForm } from '@/core/form';
 import { describeError, isolate, setLanguage, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
-import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
 import { accountAtom, beginSession } from '@/core/session/session';
-import { LanguageChoice, SignOutButton, useTeamHeader } from '@/features/member';
+import { SignOutButton, useTeamHeader } from '@/features/member';
 import { credentials } from '@/platform/credentials';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { AccountFields } from './components/account-fields';
+import { Entrance } from './components/entrance';
 import { requireConsent, RulesConsent } from './components/rules-consent';
 
 interface ClaimProps {
@@ -34,7 +34,7 @@ export function ClaimScreen() {
   const [hasClaimed, setHasClaimed] = useState(false);
   if (!token || (isSignedIn && hasClaimed)) return <Redirect href="/" />;
   return (
-    <Screen {...header} width="narrow">
+    <Entrance {...header}>
       {isSignedIn ? (
         <>
           <Notice text={t('claim.signedIn')} action={{ label: t('shell.home'), onPress: () => router.replace('/') }} />
@@ -43,7 +43,7 @@ export function ClaimScreen() {
       ) : (
         <Claim token={token} onClaimed={() => setHasClaimed(true)} />
       )}
-    </Screen>
+    </Entrance>
   );
 }
 
@@ -85,7 +85,6 @@ function ClaimForm({ token, invited, onClaimed }: ClaimProps & { invited: Invite
       {form.errorOf('email') === t('field.email_taken') && <Notice text={t('claim.emailTaken')} />}
       <RulesConsent form={form} />
       <Submit form={form} label={t('claim.submit')} />
-      <LanguageChoice />
     </>
   );
 }

@@ -6,7 +6,6 @@ import { useI18n } from '@/core/i18n';
 import { Submit } from '@/core/screens/submit';
 import { useTeam } from '@/core/session/me';
 import { beginSession } from '@/core/session/session';
-import { LanguageChoice } from '@/features/member';
 import { credentials } from '@/platform/credentials';
 import { deviceTimeZone } from '@/platform/locale';
 import { Field } from '@/ui/field';
@@ -39,7 +38,6 @@ export function SetupScreen() {
       />
       <AccountFields field={form.field} />
       <Submit form={form} label={t('setup.submit')} />
-      <LanguageChoice />
     </SignedOutScreen>
   );
 }

@@ -1,4 +1,8 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
 import { useI18n } from '@/core/i18n';
+import { Button } from '@/ui/button';
 
 import { SignInForm } from './components/sign-in-form';
 import { SignedOutScreen } from './components/signed-out-screen';
@@ -8,6 +12,9 @@ export function SignInScreen() {
   return (
     <SignedOutScreen title={t('auth.signIn')} back="/welcome">
       <SignInForm />
+      <View className="border-t border-line pt-5">
+        <Button kind="secondary" label={t('auth.join')} onPress={() => router.dismissTo('/sign-up')} />
+      </View>
     </SignedOutScreen>
   );
 }

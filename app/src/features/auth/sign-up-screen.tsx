@@ -1,4 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
 
 import { call, hasCode, limits } from '@/core/api';
 import { useForm } from '@/core/form';
@@ -6,9 +7,12 @@ import { isolate, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Submit } from '@/core/screens/submit';
 import { beginSession } from '@/core/session/session';
-import { LanguageChoice } from '@/features/member';
+import { useTeamHeader } from '@/features/member';
 import { credentials } from '@/platform/credentials';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
+import { Text } from '@/ui/text';
 
 import { AccountFields, emptyAccount } from './components/account-fields';
 import { requireConsent, RulesConsent } from './components/rules-consent';
@@ -32,6 +36,7 @@ export function SignUpScreen() {
 
   return (
     <SignedOutScreen title={t('auth.join')} back="/welcome">
+      <TeamCard />
       <AccountFields field={form.field} />
       <Field
         label={t('auth.sponsor')}
@@ -43,7 +48,24 @@ export function SignUpScreen() {
       />
       <RulesConsent form={form} />
       <Submit form={form} label={t('auth.createAccount')} />
-      <LanguageChoice />
+      <Button kind="ghost" label={t('auth.hasAccount')} onPress={() => router.push('/sign-in')} />
     </SignedOutScreen>
+  );
+}
+
+/** An invite link skips Welcome, so the form itself says whose team this is. */
+function TeamCard() {
+  const { t } = useI18n();
+  const { title, leading } = useTeamHeader();
+  return (
+    <Card className="flex-row items-center gap-3 border-accent-soft bg-accent-soft">
+      {leading}
+      <View className="flex-1">
+        <Text variant="title" tone="accent" userText>
+          {title}
+        </Text>
+        <Text variant="small">{t('auth.join.explained')}</Text>
+      </View>
+    </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Medal from 'lucide-react-native/icons/medal';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ export function LevelCard({ standing }: { standing: Standing }) {
   const { t } = useI18n();
   const { level, points } = standing;
   return (
-    <Card className="gap-3">
+    <Card onPress={() => router.navigate('/community/leaderboard')} className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="h-12 w-12 items-center justify-center rounded-full bg-gold-soft">
           <Icon icon={Medal} size={24} tone="gold" />

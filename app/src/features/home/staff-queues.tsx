@@ -21,7 +21,7 @@ export function StaffQueues() {
       {queues.map(({ href, label, count }) => (
         <View key={href} className="grow basis-24">
           <Card onPress={() => router.push(href)} className="grow">
-            <Text variant="display" tone={count > 0 ? 'accent' : 'muted'}>
+            <Text role="none" variant="display" tone={count > 0 ? 'accent' : 'muted'}>
               {format.number(count)}
             </Text>
             <Text variant="small">{label}</Text>

@@ -1,4 +1,4 @@
-export { LanguageChoice } from './components/language-choice';
+export { LanguageButton } from './components/language-choice';
 export { RulesText } from './components/rules-text';
 export { SponsorCode } from './components/sponsor-code';
 export { SignOutButton } from './components/sign-out-button';

@@ -10,9 +10,8 @@ import { AccountSettings } from '@/features/account';
 import { PhoneSettings } from '@/features/phone';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
 
-import { LanguageChoice } from './components/language-choice';
+import { LanguageRow } from './components/language-choice';
 import { SignOutButton } from './components/sign-out-button';
 import { SignedIn } from './components/signed-in';
 
@@ -21,11 +20,8 @@ export function SettingsScreen() {
   const isMember = useMe()?.status === 'approved';
   return (
     <Screen title={t('member.settings')} back="/menu">
-      <Card className="gap-3">
-        <Text variant="heading">{t('member.language')}</Text>
-        <LanguageChoice />
-      </Card>
       <Card flush>
+        <LanguageRow />
         <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
         {isMember && <ListRow icon={Eye} title={t('team.uplineView')} onPress={() => router.push('/upline')} />}
         {isMember && <ListRow icon={Ban} title={t('safety.blockedMembers')} onPress={() => router.push('/blocked')} />}

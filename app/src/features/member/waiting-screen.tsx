@@ -2,7 +2,6 @@ import { Redirect, router } from 'expo-router';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Scale from 'lucide-react-native/icons/scale';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 
 import type { Me } from '@/core/api';
@@ -10,13 +9,15 @@ import { isolate, useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { AccountSettings } from '@/features/account';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { LanguageChoice } from './components/language-choice';
+import { LanguageRow } from './components/language-choice';
 import { RulesText } from './components/rules-text';
 import { SignOutButton } from './components/sign-out-button';
 import { SignedIn } from './components/signed-in';
@@ -24,7 +25,7 @@ import { useTeamHeader } from './components/team-header';
 
 export function WaitingScreen() {
   return (
-    <Screen {...useTeamHeader()}>
+    <Screen {...useTeamHeader()} width="narrow">
       <SignedIn>
         {(me) => (me.status === 'approved' ? <Redirect href="/" /> : <Status me={me} status={me.status} />)}
       </SignedIn>
@@ -55,16 +56,32 @@ function Status({ me, status }: { me: Me; status: Exclude<Me['status'], 'approve
             {me.rejectReason}
           </Text>
         )}
+        {isPending && me.sponsorName ? (
+          <Badge tone="accent" label={t('approvals.recruitOf', { name: isolate(me.sponsorName) })} />
+        ) : null}
+        {status === 'rejected' && (
+          <Text variant="small" tone="muted" center>
+            {t('waiting.rejected.next')}
+          </Text>
+        )}
         <Button label={t('waiting.refresh')} busy={isFetching} onPress={() => void refetch()} />
       </Card>
       {!isPending && <RulesText parts={['contact']} />}
       <Card flush>
         {status !== 'suspended' && (
-          <ListRow icon={UserRound} title={t('member.profile')} onPress={() => router.push('/profile')} />
+          <>
+            <ListRow
+              leading={<Avatar name={me.displayName} url={me.avatarUrl} size={36} />}
+              title={t('member.profile')}
+              subtitle={me.avatarUrl && me.bio ? undefined : t('waiting.profile')}
+              onPress={() => router.push('/profile')}
+            />
+            <LanguageRow />
+          </>
         )}
         <ListRow icon={Scale} title={t('member.rules')} onPress={() => router.push('/rules')} />
       </Card>
-      {status !== 'suspended' && <LanguageChoice />}
+
       <AccountSettings />
     </>
   );

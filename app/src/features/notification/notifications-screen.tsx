@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import { View } from 'react-native';
 
 import { call, type Notification } from '@/core/api';
 import { hasMessage, isolate, useI18n } from '@/core/i18n';
 import { useIsOnline, usePages, useWrite } from '@/core/queries';
 import { ListScreen } from '@/core/screens/list-screen';
-import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { ListRow } from '@/ui/list-row';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { cx } from '@/ui/theme';
 
 import { kinds, targetOf } from './kinds';
 
@@ -49,14 +51,29 @@ export function NotificationsScreen() {
       }
       empty={<EmptyState icon={Bell} text={t('notification.empty')} />}
       renderItem={(notification) => (
-        <Card flush>
-          <ListRow
-            icon={kinds[notification.type]?.icon ?? Bell}
-            title={wording(notification)}
-            subtitle={format.ago(notification.createdAt)}
-            trailing={notification.read ? undefined : <Badge tone="accent" label={t('notification.unread')} />}
-            onPress={() => open(notification)}
-          />
+        <Card flush onPress={() => open(notification)} className="flex-row items-center gap-3 p-3">
+          <View
+            className={cx(
+              'h-10 w-10 items-center justify-center rounded-full',
+              notification.read ? 'bg-sunken' : 'bg-accent',
+            )}
+          >
+            <Icon icon={kinds[notification.type]?.icon ?? Bell} tone={notification.read ? 'muted' : 'on-accent'} />
+          </View>
+          <View className="flex-1">
+            <Text variant={notification.read ? 'small' : 'label'}>{wording(notification)}</Text>
+            <Text variant="small" tone="muted">
+              {format.ago(notification.createdAt)}
+            </Text>
+          </View>
+          {!notification.read && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('notification.unread')}
+              className="h-2.5 w-2.5 rounded-full bg-accent"
+            />
+          )}
         </Card>
       )}
     />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { Screen } from '@/core/screens/screen';
 import { CommunityTabs } from '@/features/community';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Segmented } from '@/ui/segmented';
@@ -63,13 +65,17 @@ function Board({ board: { items, mine } }: { board: Leaderboard }) {
     <>
       <Podium leaders={items} />
       {mine ? (
-        <Card className="flex-row items-center gap-3 border-accent bg-accent-soft">
+        <Card
+          onPress={() => router.push('/points')}
+          className="flex-row items-center gap-3 border-accent bg-accent-soft"
+        >
           <Text variant="label" className="flex-1">
             {t('points.myRank', { rank: format.number(mine.rank) })}
           </Text>
           <Text variant="label" tone="accent">
             {t('home.points', { count: mine.points })}
           </Text>
+          <Icon icon={ChevronRight} size={18} tone="accent" mirror />
         </Card>
       ) : (
         <Notice text={t('points.staffUnranked')} />

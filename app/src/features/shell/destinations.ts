@@ -1,26 +1,27 @@
 import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import History from 'lucide-react-native/icons/history';
-import House from 'lucide-react-native/icons/house';
-import Calendar from 'lucide-react-native/icons/calendar';
 import Contact from 'lucide-react-native/icons/contact';
 import Flag from 'lucide-react-native/icons/flag';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MenuLines from 'lucide-react-native/icons/menu';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Network from 'lucide-react-native/icons/network';
-import Shield from 'lucide-react-native/icons/shield';
-import Target from 'lucide-react-native/icons/target';
-import UserCog from 'lucide-react-native/icons/user-cog';
-import Users from 'lucide-react-native/icons/users';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import Users from 'lucide-react-native/icons/users';
 
 import type { Badges } from '@/core/api';
 import { queryFor } from '@/core/queries';
@@ -53,6 +54,8 @@ export const toolDestinations: Destination[] = [
   { href: '/board', label: 'shell.board', icon: FolderOpen, alsoUnder: ['/staff/board'] },
 ];
 
+export const menuDestination: Destination = { href: '/menu', label: 'shell.menu', icon: MenuLines };
+
 export const notificationsDestination: Destination = {
   href: '/notifications',
   label: 'shell.notifications',
@@ -61,8 +64,13 @@ export const notificationsDestination: Destination = {
 };
 
 export const personalDestinations: Destination[] = [
-  { href: '/settings', label: 'shell.settings', icon: Settings, alsoUnder: ['/staff/team'] },
-  { href: '/rules', label: 'shell.rules', icon: ScrollText },
+  {
+    href: '/settings',
+    label: 'shell.settings',
+    icon: Settings,
+    alsoUnder: ['/staff/team', '/account', '/delete-account', '/blocked', '/upline'],
+  },
+  { href: '/rules', label: 'member.rules', icon: Scale },
 ];
 
 export const staffDestinations: Destination[] = [

@@ -1,9 +1,11 @@
-import { Redirect, Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { Redirect, Stack, usePathname } from 'expo-router';
+import { useSetAtom } from 'jotai';
+import { useEffect, useState } from 'react';
 
 import { stayLive } from '@/core/live';
 import { ReadState } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
+import { wantedPathAtom } from '@/core/screens/wanted-path';
 import { useMe, useMeQuery, useTeam } from '@/core/session/me';
 import { SafetySheets } from '@/features/moderation';
 import { PushRouting, usePushRegistration } from '@/features/push';
@@ -14,7 +16,9 @@ export function MemberLayout() {
   const { isSignedIn, query } = useMeQuery();
   const team = useTeam();
   usePushRegistration(query.data);
-  if (!isSignedIn) return <Redirect href="/welcome" />;
+  // After a sign-out, the next person starts at Home.
+  const [cameSignedOut] = useState(!isSignedIn);
+  if (!isSignedIn) return cameSignedOut ? <SignInFirst /> : <Redirect href="/welcome" />;
   if (!query.data) {
     return (
       <Screen title={team?.name ?? ''}>
@@ -26,7 +30,16 @@ export function MemberLayout() {
   return <MemberScreens key={query.data.id} />;
 }
 
+function SignInFirst() {
+  const [path] = useState(usePathname());
+  const setWantedPath = useSetAtom(wantedPathAtom);
+  useEffect(() => setWantedPath(path), [path, setWantedPath]);
+  return <Redirect href="/welcome" />;
+}
+
 function MemberScreens() {
+  const setWantedPath = useSetAtom(wantedPathAtom);
+  useEffect(() => setWantedPath('/'), [setWantedPath]);
   useEffect(stayLive, []);
   return (
     <>

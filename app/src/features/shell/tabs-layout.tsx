@@ -1,6 +1,5 @@
 import { Link, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import MenuLines from 'lucide-react-native/icons/menu';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +10,15 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { cx, useIsWide } from '@/ui/theme';
 
-import { isAt, notificationsDestination, staffDestinations, tabDestinations, useCounts } from './destinations';
+import {
+  type Destination,
+  isAt,
+  menuDestination,
+  notificationsDestination,
+  staffDestinations,
+  tabDestinations,
+  useCounts,
+} from './destinations';
 
 function TabBar() {
   const { t } = useI18n();
@@ -28,12 +35,12 @@ function TabBar() {
             <Pressable
               aria-current={isCurrent && 'page'}
               accessibilityState={{ selected: isCurrent }}
-              className="min-w-14 grow items-center gap-0.5 py-2 active:opacity-70"
+              className="min-w-14 shrink grow items-center gap-0.5 py-2 active:opacity-70"
             >
               <View className={cx('h-8 w-14 items-center justify-center rounded-full', isCurrent && 'bg-accent-soft')}>
                 <Icon icon={tab.icon} size={22} tone={tone} />
               </View>
-              <Text variant="caption" tone={tone} center>
+              <Text variant="caption" tone={tone} center maxFontSizeMultiplier={1.2}>
                 {t(tab.label)}
               </Text>
               <View className="absolute start-1/2 top-1 ms-1.5">
@@ -47,29 +54,41 @@ function TabBar() {
   );
 }
 
-function MenuLink() {
-  const { t } = useI18n();
-  const countAt = useCounts();
-  const waiting = [notificationsDestination, ...staffDestinations].reduce((sum, place) => sum + countAt(place), 0);
+function HeaderLink({ to: { href, label, icon }, count }: { to: Destination; count: number }) {
+  const { t, format } = useI18n();
   return (
-    <Link href="/menu" asChild>
+    <Link href={href} asChild>
       <Pressable
-        aria-label={t('shell.menu')}
-        className="-me-2 h-11 w-11 items-center justify-center rounded-full active:bg-line"
+        aria-label={count > 0 ? `${t(label)} (${format.number(count)})` : t(label)}
+        className="h-11 w-11 items-center justify-center rounded-full hover:bg-sunken active:bg-line"
       >
-        <Icon icon={MenuLines} size={24} />
+        <Icon icon={icon} size={24} />
         <View className="absolute end-0 top-0">
-          <Count value={waiting} />
+          <Count value={count} />
         </View>
       </Pressable>
     </Link>
   );
 }
 
+/** Home has room for the bell. On the other tabs the menu counts the notifications. */
+function HeaderLinks() {
+  const hasBell = usePathname() === '/';
+  const countAt = useCounts();
+  const unread = countAt(notificationsDestination);
+  const queued = staffDestinations.reduce((sum, place) => sum + countAt(place), 0);
+  return (
+    <View className="-me-2 flex-row">
+      {hasBell && <HeaderLink to={notificationsDestination} count={unread} />}
+      <HeaderLink to={menuDestination} count={hasBell ? queued : queued + unread} />
+    </View>
+  );
+}
+
 export function TabsLayout() {
   const isWide = useIsWide();
   return (
-    <TabActionContext value={isWide ? null : <MenuLink />}>
+    <TabActionContext value={isWide ? null : <HeaderLinks />}>
       <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => (isWide ? null : <TabBar />)}>
         {['index', 'courses', 'community', 'team', 'messages'].map((name) => (
           <Tabs.Screen key={name} name={name} />

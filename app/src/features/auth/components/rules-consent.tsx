@@ -1,12 +1,13 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ApiError } from '@/core/api';
 import { useI18n } from '@/core/i18n';
 import { RulesText } from '@/features/member';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
+import { FieldBox } from '@/ui/field-box';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 
 interface ConsentForm {
   values: { acceptRules: boolean };
@@ -21,22 +22,28 @@ export function requireConsent({ acceptRules }: ConsentForm['values']) {
 export function RulesConsent({ form }: { form: ConsentForm }) {
   const { t } = useI18n();
   const [isReading, setIsReading] = useState(false);
+
+  function accept() {
+    form.set('acceptRules', true);
+    setIsReading(false);
+  }
+
   return (
     <>
-      <Choice
-        role="checkbox"
-        label={t('auth.acceptRules')}
-        checked={form.values.acceptRules}
-        onPress={() => form.set('acceptRules', !form.values.acceptRules)}
-      />
-      {form.errorOf('acceptRules') ? (
-        <Text variant="small" tone="danger">
-          {t('auth.acceptRules.missing')}
-        </Text>
-      ) : null}
-      <Button kind="ghost" label={t('auth.readRules')} onPress={() => setIsReading(true)} />
+      <View className="-mb-2">
+        <FieldBox error={form.errorOf('acceptRules') && t('auth.acceptRules.missing')}>
+          <Choice
+            role="checkbox"
+            label={t('auth.acceptRules')}
+            checked={form.values.acceptRules}
+            onPress={() => form.set('acceptRules', !form.values.acceptRules)}
+          />
+        </FieldBox>
+        <Button kind="ghost" label={t('auth.readRules')} onPress={() => setIsReading(true)} />
+      </View>
       <Sheet title={t('member.rules')} isOpen={isReading} onClose={() => setIsReading(false)}>
         <RulesText />
+        <Button label={t('auth.acceptRules')} onPress={accept} />
       </Sheet>
     </>
   );

@@ -2,10 +2,13 @@ import { Redirect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 
 import type { FrameProps } from '@/core/screens/frame';
-import { Screen } from '@/core/screens/screen';
+import { wantedPathAtom } from '@/core/screens/wanted-path';
 import { accountAtom } from '@/core/session/session';
 
-/** A narrow screen that gives way to the app as soon as someone is signed in. */
+import { Entrance } from './entrance';
+
+/** Gives way to the app as soon as someone is signed in. */
 export function SignedOutScreen(frame: FrameProps) {
-  return useAtomValue(accountAtom) ? <Redirect href="/" /> : <Screen {...frame} width="narrow" />;
+  const wantedPath = useAtomValue(wantedPathAtom);
+  return useAtomValue(accountAtom) ? <Redirect href={wantedPath} /> : <Entrance {...frame} />;
 }

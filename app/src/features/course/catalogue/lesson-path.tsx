@@ -24,16 +24,31 @@ export function LessonPath({ course }: { course: Course }) {
         {course.lessons.map((lesson) => (
           <LessonStop key={lesson.id} lesson={lesson} />
         ))}
-        <View className="flex-row items-center gap-3 px-1">
-          <View className={cx(stop, 'bg-gold-soft', course.hasCertificate && 'border-2 border-gold-bright')}>
-            <Icon icon={Award} size={20} tone="gold" />
-          </View>
-          <Text variant="label" tone="gold" className="flex-1">
-            {t(course.hasCertificate ? 'certificate.earned' : 'certificate.ahead')}
-          </Text>
-        </View>
+        <CertificateStop course={course} />
       </View>
     </View>
+  );
+}
+
+const rowOf = (isOpen: boolean) => cx('flex-row gap-3 rounded-md px-1', isOpen && 'hover:bg-sunken active:bg-sunken');
+
+function CertificateStop({ course: { id, hasCertificate } }: { course: Course }) {
+  const { t } = useI18n();
+  return (
+    <Pressable
+      role="button"
+      disabled={!hasCertificate}
+      onPress={() => router.push(`/certificates/${id}`)}
+      className={cx(rowOf(hasCertificate), 'items-center pb-1')}
+    >
+      <View className={cx(stop, 'bg-gold-soft', hasCertificate && 'border-2 border-gold-bright')}>
+        <Icon icon={Award} size={20} tone="gold" />
+      </View>
+      <Text variant="label" tone="gold" className="flex-1">
+        {t(hasCertificate ? 'certificate.earned' : 'certificate.ahead')}
+      </Text>
+      {hasCertificate && <Icon icon={ChevronRight} size={18} tone="muted" mirror />}
+    </Pressable>
   );
 }
 
@@ -52,7 +67,7 @@ function LessonStop({ lesson }: { lesson: LessonSummary }) {
       role="button"
       disabled={locked}
       onPress={() => router.push(`/lessons/${lesson.id}`)}
-      className={cx('flex-row gap-3 rounded-md px-1', !locked && 'hover:bg-sunken active:bg-sunken')}
+      className={rowOf(!locked)}
     >
       <View className="items-center">
         <View
@@ -61,7 +76,7 @@ function LessonStop({ lesson }: { lesson: LessonSummary }) {
           {completed || locked ? (
             <Icon icon={completed ? Check : Lock} size={18} tone={completed ? 'on-accent' : 'muted'} />
           ) : (
-            <Text variant="label" tone="accent">
+            <Text variant="label" tone="accent" allowFontScaling={false}>
               {format.number(lesson.order)}
             </Text>
           )}

@@ -12,6 +12,7 @@ import { sharesByDownload, shareView } from '@/platform/share';
 import { Button } from '@/ui/button';
 import { showToast } from '@/ui/toast';
 
+import { ReviewInvitation } from '../reviews/review-invitation';
 import { Diploma } from './diploma';
 
 /** The route's id is the course's. */
@@ -48,6 +49,7 @@ export function CertificateScreen() {
       }
     >
       <Loaded query={query}>{(certificate) => <Diploma ref={diploma} certificate={certificate} />}</Loaded>
+      {data && <ReviewInvitation courseId={id} />}
     </Screen>
   );
 }

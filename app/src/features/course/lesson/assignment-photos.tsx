@@ -8,9 +8,9 @@ import { describeError, useI18n } from '@/core/i18n';
 import { currentUri } from '@/platform/files';
 import type { LocalFile } from '@/platform/local-file';
 import { Button, IconButton } from '@/ui/button';
+import { FieldBox } from '@/ui/field-box';
 import { Picture } from '@/ui/picture';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { PictureViewer } from '@/ui/picture-viewer';
 import { showToast } from '@/ui/toast';
 
 /** A photo still on the device, or the key of one already handed in. */
@@ -48,7 +48,7 @@ export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
   }
 
   return (
-    <View className="gap-3">
+    <FieldBox error={error} className="gap-3">
       {photos.length > 0 && (
         <View className="flex-row gap-2">
           {photos.map((photo, index) => (
@@ -75,11 +75,7 @@ export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
           ))}
         </View>
       )}
-      {error && (
-        <Text variant="small" tone="danger">
-          {error}
-        </Text>
-      )}
+
       {onChange && photos.length < max && (
         <Button
           kind="secondary"
@@ -89,11 +85,11 @@ export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
           onPress={() => void add()}
         />
       )}
-      <Sheet title={t('assignment.photos')} isOpen={enlarged !== undefined} onClose={() => setEnlarged(undefined)}>
-        {enlarged && (
-          <Picture url={linkOf(enlarged, 'url')} fit="contain" className="aspect-square w-full rounded-md" />
-        )}
-      </Sheet>
-    </View>
+      <PictureViewer
+        url={enlarged && linkOf(enlarged, 'url')}
+        label={t('assignment.photos')}
+        onClose={() => setEnlarged(undefined)}
+      />
+    </FieldBox>
   );
 }

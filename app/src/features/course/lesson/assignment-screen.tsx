@@ -1,25 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { type Assignment, call, hasCode, type Lesson, limits, upload } from '@/core/api';
-import { useForm } from '@/core/form';
+import type { Assignment, Lesson } from '@/core/api';
 import { useI18n } from '@/core/i18n';
-import { refreshScreen, setRead, useRead } from '@/core/queries';
+import { useRead } from '@/core/queries';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
-import { useSendId } from '@/core/send-id';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Field } from '@/ui/field';
 import { Markdown } from '@/ui/markdown';
+import { ProgressBar } from '@/ui/progress';
 import { Text } from '@/ui/text';
 
-import { AssignmentPhotos, type Photo } from './assignment-photos';
+import { AssignmentPhotos } from './assignment-photos';
 import { LessonState, NextStep } from './next-step';
 import { StepUnavailable } from './step-unavailable';
+import { useAssignmentForm } from './use-assignment-form';
 
 export function AssignmentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -28,39 +28,6 @@ export function AssignmentScreen() {
   const lesson = query.data;
   if (!lesson?.instructions) return <StepUnavailable title={t('assignment.title')} lessonId={id} query={query} />;
   return <AssignmentForm key={id} lesson={lesson} instructions={lesson.instructions} />;
-}
-
-function useAssignmentForm({ id, assignment }: Lesson, onSent: () => void) {
-  const withId = useSendId();
-  // A retry sends only the photos that didn't get through.
-  const uploaded = useRef(new Map<string, string>());
-
-  async function keyOf(photo: Photo) {
-    if (typeof photo === 'string') return photo;
-    const key = uploaded.current.get(photo.uri) ?? (await upload('assignment', photo));
-    uploaded.current.set(photo.uri, key);
-    return key;
-  }
-
-  return useForm<{ text: string; photos: Photo[] }>({
-    initial: { text: assignment?.text ?? '', photos: assignment?.imageKeys ?? [] },
-    limits: limits.AssignmentAnswer,
-    draft: `assignment/${id}`,
-    async submit({ text, photos }) {
-      const body = { text, imageKeys: await Promise.all(photos.map(keyOf)) };
-      try {
-        const after = await withId(body, (handIn) => call('submitAssignment', { id, body: { id: handIn, ...body } }));
-        setRead('getLesson', { id }, after);
-        uploaded.current.clear();
-        onSent();
-      } catch (error) {
-        // The server erases uploads that stay unattached for a day.
-        if (hasCode(error, 'invalid')) uploaded.current.clear();
-        if (hasCode(error, 'already_graded')) void refreshScreen();
-        throw error;
-      }
-    },
-  });
 }
 
 function AssignmentForm({ lesson, instructions }: { lesson: Lesson; instructions: string }) {
@@ -73,11 +40,18 @@ function AssignmentForm({ lesson, instructions }: { lesson: Lesson; instructions
   const isWriting = !assignment || assignment.status === 'redo' || (isWaiting && isEditing);
   return (
     <Screen
+      // Starts again at the top, where the new status is.
+      key={assignment?.status}
       title={t('assignment.title')}
       back={`/lessons/${lesson.id}`}
       footer={
         isWriting ? (
-          <Submit form={form} label={t(assignment ? 'assignment.resubmit' : 'assignment.submit')} />
+          <>
+            {form.uploadPercent !== undefined && (
+              <ProgressBar percent={form.uploadPercent} label={t('assignment.photos')} />
+            )}
+            <Submit form={form} label={t(assignment ? 'assignment.resubmit' : 'assignment.submit')} />
+          </>
         ) : (
           <>
             <LessonState lesson={lesson} />
@@ -108,6 +82,14 @@ function AssignmentForm({ lesson, instructions }: { lesson: Lesson; instructions
             error={form.values.photos.map((_, index) => form.errorOf(`imageKeys.${index}`)).find(Boolean)}
             onChange={form.isSending ? undefined : (photos) => form.set('photos', photos)}
           />
+          {isWaiting && (
+            <Button
+              kind="ghost"
+              label={t('common.cancel')}
+              disabled={form.isSending}
+              onPress={() => setIsEditing(false)}
+            />
+          )}
         </>
       ) : (
         <Card className="gap-3">

@@ -1,18 +1,36 @@
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 
 import type { Lesson } from '@/core/api';
 import { useI18n } from '@/core/i18n';
 import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { ProgressBar } from '@/ui/progress';
 import { Text } from '@/ui/text';
 
 /** Says that the lesson is done, or what it still needs. */
 export function LessonState({ lesson: { missing, course } }: { lesson: Lesson }) {
   const { t, format } = useI18n();
+  if (missing)
+    return (
+      <Text variant="small" tone="muted" center>
+        {t(`lesson.missing.${missing}`)}
+      </Text>
+    );
   return (
-    <Text variant="small" tone={missing ? 'muted' : 'accent'} center>
-      {missing ? t(`lesson.missing.${missing}`) : t('lesson.completed', { percent: format.percent(course.progress) })}
-    </Text>
+    <View role="status" className="flex-row items-center gap-3 pb-1">
+      <View className="h-9 w-9 items-center justify-center rounded-full bg-accent-soft">
+        <Icon icon={Check} tone="accent" />
+      </View>
+      <View className="flex-1 gap-1">
+        <Text variant="small" tone="accent">
+          {t('lesson.completed', { percent: format.percent(course.progress) })}
+        </Text>
+        <ProgressBar percent={course.progress} label={t('course.progress')} />
+      </View>
+    </View>
   );
 }
 

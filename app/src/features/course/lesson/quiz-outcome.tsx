@@ -13,6 +13,7 @@ import { Icon } from '@/ui/icon';
 import { ProgressRing } from '@/ui/progress';
 import { Text } from '@/ui/text';
 
+import { Confetti } from './confetti';
 import { LessonState, NextStep } from './next-step';
 
 export interface Attempt {
@@ -52,13 +53,14 @@ export function QuizOutcome({ attempt, lesson, isBusy, onRetry }: Props) {
       }
     >
       <Card className="items-center gap-3 py-8">
-        <ProgressRing percent={result.score} size={132} label={t('quiz.score')}>
+        <ProgressRing percent={result.score} size={132} label={t('quiz.score')} tone={passed ? 'accent' : 'danger'}>
+          {passed && <Confetti />}
           <Text variant="display" role="none" allowFontScaling={false} center>
             {score}
           </Text>
         </ProgressRing>
         <View role="alert" className="gap-1">
-          <Text variant="display" tone={passed ? 'accent' : 'danger'} center>
+          <Text variant="display" aria-level={2} tone={passed ? 'accent' : 'danger'} center>
             {t(passed ? 'quiz.passed' : 'quiz.failed')}
           </Text>
           <Text tone="muted" center>

@@ -11,9 +11,11 @@ import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
 import { Card } from '@/ui/card';
 import { Choice } from '@/ui/choice';
+import { FieldBox } from '@/ui/field-box';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress';
 import { Text } from '@/ui/text';
+import { cx } from '@/ui/theme';
 
 import { type Attempt, QuizOutcome } from './quiz-outcome';
 import { StepUnavailable } from './step-unavailable';
@@ -60,6 +62,7 @@ function QuizForm({ lesson, quiz }: { lesson: Lesson; quiz: Quiz }) {
   });
   const answers = current(form.values);
   const answered = answers.filter((answer) => answer !== null).length;
+  const isSkipped = (index: number) => answers[index] === null && Boolean(form.errorOf(`question${index}`));
   const progress = t('quiz.answered', { done: answered, count: questions.length });
 
   function choose(question: number, option: number) {
@@ -95,29 +98,26 @@ function QuizForm({ lesson, quiz }: { lesson: Lesson; quiz: Quiz }) {
       {form.values.version !== version && <Notice tone="danger" text={t('quiz.changed')} />}
       {quiz.passed && <Notice tone="accent" text={t('quiz.alreadyPassed')} />}
       {questions.map((question, index) => (
-        <Card key={question.id} className="gap-2">
-          <Text variant="caption" tone="accent">
-            {t('quiz.position', { order: index + 1, count: questions.length })}
-          </Text>
-          <Text variant="heading" userText>
-            {question.prompt}
-          </Text>
-          <View role="radiogroup" aria-label={question.prompt} className="gap-2">
-            {question.options.map((label, option) => (
-              <Choice
-                key={option}
-                role="radio"
-                label={label}
-                checked={answers[index] === option}
-                onPress={() => choose(index, option)}
-              />
-            ))}
-          </View>
-          {answers[index] === null && form.errorOf(`question${index}`) && (
-            <Text variant="small" tone="danger">
-              {t('quiz.chooseAnswer')}
+        <Card key={question.id} className={cx(isSkipped(index) && 'border-danger')}>
+          <FieldBox error={isSkipped(index) ? t('quiz.chooseAnswer') : undefined} className="gap-2">
+            <Text variant="caption" tone="accent">
+              {t('quiz.position', { order: index + 1, count: questions.length })}
             </Text>
-          )}
+            <Text variant="heading" userText>
+              {question.prompt}
+            </Text>
+            <View role="radiogroup" aria-label={question.prompt} className="gap-2">
+              {question.options.map((label, option) => (
+                <Choice
+                  key={option}
+                  role="radio"
+                  label={label}
+                  checked={answers[index] === option}
+                  onPress={() => choose(index, option)}
+                />
+              ))}
+            </View>
+          </FieldBox>
         </Card>
       ))}
     </Screen>

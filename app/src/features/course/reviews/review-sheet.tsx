@@ -4,8 +4,8 @@ import { useI18n } from '@/core/i18n';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
 import { Field } from '@/ui/field';
+import { FieldBox } from '@/ui/field-box';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 
 import { StarPicker } from './stars';
 
@@ -24,12 +24,9 @@ export function ReviewSheet({ course, isOpen, onClose }: { course: Course; isOpe
   });
   return (
     <Sheet title={t('review.mine')} isOpen={isOpen} onClose={onClose}>
-      <StarPicker value={form.values.stars} onChange={(stars) => form.set('stars', stars)} />
-      {form.errorOf('stars') && (
-        <Text variant="small" tone="danger" center>
-          {t('review.chooseStars')}
-        </Text>
-      )}
+      <FieldBox error={form.errorOf('stars') && t('review.chooseStars')} className="items-center gap-1.5">
+        <StarPicker value={form.values.stars} onChange={(stars) => form.set('stars', stars)} />
+      </FieldBox>
       <Field label={t('review.text')} multiline rows={4} {...form.field('text')} />
       <Submit form={form} label={t('review.publish')} />
     </Sheet>

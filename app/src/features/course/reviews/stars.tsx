@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import type { CourseSummary } from '@/core/api';
 import { useI18n } from '@/core/i18n';
+import { pressOnSpace } from '@/ui/space-key';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 
@@ -35,6 +36,7 @@ export function StarPicker({ value, onChange }: { value: number; onChange: (star
           aria-checked={star === value}
           aria-label={t('review.stars', { count: star })}
           onPress={() => onChange(star)}
+          {...pressOnSpace(() => onChange(star))}
           className="h-12 w-12 items-center justify-center rounded-full active:bg-sunken"
         >
           <OneStar isLit={star <= value} size={32} />

@@ -6,5 +6,8 @@ import { Logo } from '@/ui/logo';
 export function useTeamHeader() {
   const { t } = useI18n();
   const team = useTeam();
-  return { title: team?.ready ? team.name : t('auth.appName'), leading: team?.logoUrl && <Logo url={team.logoUrl} /> };
+  return {
+    title: team?.ready ? team.name : t('auth.appName'),
+    leading: team?.logoUrl ? <Logo url={team.logoUrl} /> : null,
+  };
 }
