@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Users from 'lucide-react-native/icons/users';
@@ -27,6 +28,11 @@ export interface TeamListProps {
   selection: Selection;
   openId: string | undefined;
   onOpen: (person: Person) => void;
+}
+
+function useShowDownline() {
+  const { t } = useI18n();
+  return { label: t('team.showDownline'), onPress: () => router.setParams({ show: 'tree' }) };
 }
 
 function Selecting({ selection, shown }: { selection: Selection; shown: Person[] }) {
@@ -59,7 +65,7 @@ export function AttentionList({ frame, header, openId, ...row }: TeamListProps) 
         </>
       }
       pages={pages}
-      empty={<EmptyState icon={PartyPopper} text={t('team.attention.empty')} />}
+      empty={<EmptyState icon={PartyPopper} text={t('team.attention.empty')} action={useShowDownline()} />}
       renderItem={(person) => <AttentionRow {...row} person={person} isOpen={person.id === openId} />}
     />
   );
@@ -97,15 +103,15 @@ export function TreeList({ frame, header, selection, openId, onOpen }: TeamListP
   );
 }
 
-export function AssignedList({ frame, header }: TeamListProps) {
+export function AssignedList({ frame, header, onOpen }: TeamListProps) {
   const { t } = useI18n();
   return (
     <ListScreen
       {...frame}
       header={header}
       pages={usePages('listAssignedTasks', {})}
-      empty={<EmptyState icon={ListChecks} text={t('team.tasks.empty')} />}
-      renderItem={(task) => <AssignedTaskRow task={task} showsOwner />}
+      empty={<EmptyState icon={ListChecks} text={t('team.tasks.empty')} action={useShowDownline()} />}
+      renderItem={(task) => <AssignedTaskRow task={task} onOpenOwner={onOpen} />}
     />
   );
 }

@@ -22,12 +22,17 @@ const (
 	nextContact
 	// label says what kind of number or address the next column holds.
 	label
+	// anyNumber is "Number", which holds phone numbers only where no other column does.
+	anyNumber
+	// anotherPerson marks someone else's details, as in "Sponsor's phone".
+	anotherPerson
 	roleCount
 )
 
 var headers = sheet.NewVocabulary(map[role]string{
 	company:     "company, organization, organisation, organization name, organization 1 name, société, entreprise, firma, unternehmen, società, azienda, الشركة",
-	phone:       "number, numéro, nummer, numero, الرقم, callback, pager, isdn",
+	phone:       "callback, pager, isdn",
+	anyNumber:   "number, numéro, nummer, numero, الرقم",
 	note:        "note, notes, comment, comments, remarks, remarque, remarques, commentaire, commentaires, notiz, notizen, bemerkung, bemerkungen, anmerkung, anmerkungen, kommentar, nota, commento, commenti, ملاحظة, ملاحظات, الملاحظة, الملاحظات",
 	status:      "status, statut, état, stato, الحالة",
 	nextContact: "next contact, next contact date, nextContactAt, prochain contact, nächster kontakt, wiedervorlage, prossimo contatto, التواصل القادم",
@@ -35,14 +40,15 @@ var headers = sheet.NewVocabulary(map[role]string{
 
 // headerWords name a column wherever they stand in its header, as in "Business Phone 2". The first role wins.
 var headerWords = sheet.NewVocabulary(map[role]string{
-	label:  "type, label, typ, tipo, display, affiché, angezeigter, visualizzato",
-	fax:    "fax, télécopie, فاكس, الفاكس",
-	mobile: "mobile, mobil, mobiltelefon, mobilnummer, mobilfunk, portable, handy, handynummer, natel, cell, cellphone, cellulare, gsm, whatsapp, جوال, الجوال, موبايل, الموبايل, محمول, المحمول, واتساب",
-	phone:  "phone, phones, phonenumber, telephone, téléphones, tel, telefon, telefonnummer, rufnummer, festnetz, telefono, هاتف, الهاتف, تليفون, التليفون",
-	email:  sheet.EmailWords,
+	label:         "type, label, typ, tipo, display, affiché, angezeigter, visualizzato",
+	fax:           "fax, télécopie, فاكس, الفاكس",
+	mobile:        "mobile, mobil, mobiltelefon, mobilnummer, mobilfunk, portable, handy, handynummer, natel, cell, cellphone, cellulare, gsm, whatsapp, جوال, الجوال, موبايل, الموبايل, محمول, المحمول, واتساب",
+	phone:         "phone, phones, phonenumber, telephone, téléphones, tel, telefon, telefonnummer, rufnummer, festnetz, telefono, هاتف, الهاتف, تليفون, التليفون",
+	email:         sheet.EmailWords,
+	anotherPerson: "sponsor, sponsors, upline, parrain, marraine, الراعي, assistant, assistent, assistente, spouse, conjoint, emergency, urgence, notfall, emergenza",
 })
 
-var wordRoles = []role{label, fax, mobile, phone, email}
+var wordRoles = []role{anotherPerson, label, fax, mobile, phone, email}
 
 func roleOf(header string) role {
 	if sheet.IsName(header) {
@@ -71,6 +77,10 @@ func columnsOf(header []string) (c columns) {
 		}
 		c[meaning] = append(c[meaning], i)
 	}
+	if c[mobile] == nil && c[phone] == nil {
+		c[phone], c[anyNumber] = c[anyNumber], nil
+	}
+	c[unknown], c[anyNumber], c[anotherPerson] = slices.Concat(c[unknown], c[anyNumber], c[anotherPerson]), nil, nil
 	return c
 }
 
@@ -83,11 +93,11 @@ func scoreHeader(cells []string) (score int) {
 			return 0
 		}
 		switch roleOf(cell) {
-		case unknown:
+		case unknown, anotherPerson:
 		case personName:
 			// A name outweighs a title such as "Phone list".
 			score, isEnough = score+2, true
-		case mobile, phone:
+		case mobile, phone, anyNumber:
 			score, isEnough = score+1, true
 		default:
 			score++

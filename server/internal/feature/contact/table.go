@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"unicode"
 
 	"ttc/internal/platform/sheet"
 )
@@ -69,8 +70,9 @@ func (c *columns) person(row sheet.Row, header []string, names sheet.Names, date
 		line:    row.Line,
 		name:    names.Of(row),
 		company: joined(company),
-		phones:  eachValue(cells(mobile, phone)), faxes: eachValue(cells(fax)), emails: eachValue(cells(email)), notes: cells(note),
+		emails:  eachValue(cells(email)), notes: cells(note),
 	}
+	c.addNumbers(&p, row, header)
 	// What cannot be read stays in the note, as it was written.
 	keep := func(meaning role, cause Cause) {
 		p.notes, p.causes = append(p.notes, fmt.Sprintf("%s: %s", header[c[meaning][0]], joined(meaning))), append(p.causes, cause)
@@ -85,6 +87,35 @@ func (c *columns) person(row sheet.Row, header []string, names sheet.Names, date
 		}
 	}
 	return p
+}
+
+// addNumbers puts mobiles first and faxes last, by their header or by the label before them. What has no digit, such as
+// the "yes" of a WhatsApp column, goes in the note.
+func (c *columns) addNumbers(p *person, row sheet.Row, header []string) {
+	var numbers [roleCount][]string
+	for _, meaning := range []role{mobile, phone, fax} {
+		for _, i := range c[meaning] {
+			if i >= len(row.Cells) {
+				break
+			}
+			cell, kind, name := sheet.OrNothing(row.Cells[i]), meaning, header[i]
+			if cell == "" {
+				continue
+			}
+			if _, hasLabel := slices.BinarySearch(c[label], i-1); hasLabel && row.Cells[i-1] != "" {
+				name = row.Cells[i-1]
+				if labelled := roleOf(name); labelled == mobile || labelled == fax {
+					kind = labelled
+				}
+			}
+			if strings.ContainsFunc(cell, unicode.IsDigit) {
+				numbers[kind] = append(numbers[kind], cell)
+			} else {
+				p.notes = append(p.notes, name+": "+cell)
+			}
+		}
+	}
+	p.phones, p.faxes = eachValue(slices.Concat(numbers[mobile], numbers[phone])), eachValue(numbers[fax])
 }
 
 // eachValue parts the cells that hold several, on lines of their own or as Google joins them.

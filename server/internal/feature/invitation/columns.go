@@ -2,6 +2,7 @@ package invitation
 
 import (
 	"slices"
+	"strings"
 
 	"ttc/internal/platform/sheet"
 )
@@ -15,13 +16,16 @@ const (
 	// sponsorEmail says so in its header, where anySponsor says "Sponsor" or "Sponsor's name".
 	sponsorEmail
 	anySponsor
+	// anyLeader is someone above, who is the sponsor only where no column names one.
+	anyLeader
 	language
 )
 
 var headerWords = sheet.NewVocabulary(map[role]string{
 	email:        sheet.EmailWords + ", بريد, البريد",
-	sponsorEmail: "sponsoremail, sponsormail, uplineemail",
-	anySponsor: "sponsor, sponsors, sponsored, sponsorin, upline, referrer, referred, recruiter, recruited, enroller, leader, mentor, " +
+	sponsorEmail: "sponsoremail, sponsormail",
+	anyLeader:    "upline, uplineemail, leader, mentor",
+	anySponsor: "sponsor, sponsors, sponsored, sponsorin, referrer, referred, recruiter, recruited, enroller, " +
 		"parrain, marraine, parrainé, parrainée, werber, werbers, empfehlungsgeber, presentatore, راعي, الراعي, للراعي, الكفيل, للكفيل",
 	language: "language, languages, lang, locale, langue, sprache, lingua, لغة, اللغة",
 })
@@ -31,7 +35,7 @@ func roleOf(header string) role {
 	if mentions(anySponsor) && mentions(email) {
 		return sponsorEmail
 	}
-	for _, r := range []role{sponsorEmail, anySponsor, language, email} {
+	for _, r := range []role{sponsorEmail, anySponsor, anyLeader, language, email} {
 		if mentions(r) {
 			return r
 		}
@@ -45,17 +49,39 @@ type columns struct {
 	email, sponsor, language int
 }
 
-func columnsOf(header []string) columns {
-	first := func(r role) int { return slices.IndexFunc(header, func(cell string) bool { return roleOf(cell) == r }) }
-	c := columns{sheet.NamesIn(header), first(email), first(sponsorEmail), first(language)}
-	// A plain "Email" is the person's own, whatever other addresses stand before it.
-	if plain := slices.IndexFunc(header, func(cell string) bool { return slices.Contains([]string{"email", "e mail"}, sheet.Words(cell)) }); plain >= 0 {
-		c.email = plain
+// columnsOf goes by the header, and passes over a column without addresses, such as "Sponsor ID", for one that has some.
+func columnsOf(header []string, hasAddresses map[int]bool) columns {
+	var byRole [language + 1][]int
+	var plainEmail []int
+	for i, cell := range header {
+		r := roleOf(cell)
+		byRole[r] = append(byRole[r], i)
+		// A plain "Email" is the person's own, whatever other addresses stand before it.
+		if r == email && slices.Contains([]string{"email", "e mail"}, sheet.Words(cell)) {
+			plainEmail = append(plainEmail, i)
+		}
 	}
+	best := func(likeliestFirst ...[]int) int {
+		found := append(slices.Concat(likeliestFirst...), -1)
+		return found[max(0, slices.IndexFunc(found, func(column int) bool { return hasAddresses[column] }))]
+	}
+	c := columns{sheet.NamesIn(header), best(plainEmail, byRole[email]), best(byRole[sponsorEmail], byRole[anySponsor]), best(byRole[language])}
 	if c.sponsor < 0 {
-		c.sponsor = first(anySponsor)
+		c.sponsor = best(byRole[anyLeader])
 	}
 	return c
+}
+
+func columnsIn(table *sheet.Table) (columns, error) {
+	hasAddresses := map[int]bool{}
+	err := table.Each(func(row sheet.Row) {
+		for i, cell := range row.Cells {
+			if strings.Contains(cell, "@") {
+				hasAddresses[i] = true
+			}
+		}
+	})
+	return columnsOf(table.Header, hasAddresses), err
 }
 
 func (c columns) all() []int {
@@ -63,7 +89,7 @@ func (c columns) all() []int {
 }
 
 func scoreHeader(cells []string) int {
-	if c := columnsOf(cells); c.names.Exist() && c.email >= 0 {
+	if c := columnsOf(cells, nil); c.names.Exist() && c.email >= 0 {
 		return len(c.all())
 	}
 	return 0

@@ -62,7 +62,10 @@ func parse(file []byte, usual api.Language) (list, error) {
 	} else if err != nil {
 		return list{}, err
 	}
-	c := columnsOf(table.Header)
+	c, err := columnsIn(table)
+	if err != nil {
+		return list{}, err
+	}
 	ignored := table.Ignoring(c.all())
 	var people []*person
 	err = table.Each(func(row sheet.Row) {
@@ -85,12 +88,12 @@ func tableIn(file []byte) (*sheet.Table, error) {
 }
 
 func (c columns) person(row sheet.Row, usual api.Language) *person {
-	name, spoken := c.names.Of(row), orNothing(row.Cell(c.language))
+	name, spoken := c.names.Of(row), sheet.OrNothing(row.Cell(c.language))
 	// The first word serves for "fr-FR" and "English (UK)" too.
 	code, _, _ := strings.Cut(sheet.Words(spoken), " ")
 	p := &person{
 		line: row.Line, name: text.Cut(name, maxName), language: cmp.Or(languageNames[code], usual),
-		email: addressIn(row.Cell(c.email)), sponsorEmail: addressIn(orNothing(row.Cell(c.sponsor))),
+		email: addressIn(row.Cell(c.email)), sponsorEmail: addressIn(sheet.OrNothing(row.Cell(c.sponsor))),
 	}
 	switch {
 	case !text.IsEmail(p.email):
@@ -105,15 +108,6 @@ func (c columns) person(row sheet.Row, usual api.Language) *person {
 		p.doubts = append(p.doubts, UnknownLanguage)
 	}
 	return p
-}
-
-// orNothing empties what people and programs write for "none".
-func orNothing(cell string) string {
-	switch strings.ToLower(strings.Trim(cell, "-–—#/ ")) {
-	case "", "0", "n/a", "na", "null", "none", "aucun", "aucune", "keiner", "kein", "nessuno", "لا يوجد":
-		return ""
-	}
-	return cell
 }
 
 // addressIn also reads an address as mail programs copy it: "Zoé <zoe@example.org>" or "mailto:zoe@example.org".

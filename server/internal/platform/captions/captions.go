@@ -4,7 +4,6 @@ package captions
 import (
 	"bufio"
 	"cmp"
-	"fmt"
 	"html"
 	"net/http"
 	"regexp"
@@ -20,6 +19,9 @@ import (
 // MaxBytes is the size of the largest file.
 const MaxBytes = 2 << 20
 
+// maxLineBytes keeps a shielded line under the length at which astisub stops without a word.
+const maxLineBytes = bufio.MaxScanTokenSize / 6
+
 var (
 	errUnreadable = fault.Define(http.StatusUnprocessableEntity, "unreadable_captions")
 	badTiming     = fault.DefineField("bad_timing")
@@ -33,37 +35,48 @@ type Cue struct {
 }
 
 var (
-	looksTimed  = regexp.MustCompile(`^\s*\d+:\S+\s*-->|(--?>|[–—]>|→)\s*\d+:[\d:]+[.,]\d`)
+	looksTimed  = regexp.MustCompile(`^[\s\p{Cf}]*\d+:\S+\s*-->|(--?>|[–—]>|→)[\s\p{Zs}]*\d+:[\d:]+[.,]\d`)
+	cueNumber   = regexp.MustCompile(`^\p{Cf}*\d+\p{Cf}*$`)
+	aside       = regexp.MustCompile(`^(NOTE(\s|$)|STYLE$|REGION$)`)
+	invisible   = regexp.MustCompile(`\p{Cf}`)
 	escapes     = strings.NewReplacer("&", "&amp;", "-->", "--&gt;", "> <", ">&#32;<")
 	loneBracket = regexp.MustCompile(`<[^>]*$`)
 )
 
-// Read gives the cues of a file in order, without their styles.
+// Read gives the cues of a file in order, without their styles. It cuts the file at its times and has astisub read
+// each cue, since astisub drops text wherever an empty line is missing or one too many.
 func Read(file []byte) ([]Cue, error) {
-	lines, err := sheet.Open(file)
+	content, err := sheet.Open(file)
 	if err != nil {
 		return nil, errUnreadable
 	}
-	content, err := shield(sheet.Decode(string(lines)))
-	if err != nil {
-		return nil, err
-	}
-	parse := astisub.ReadFromSRT
-	if strings.HasPrefix(strings.TrimSpace(content), "WEBVTT") {
-		parse = astisub.ReadFromWebVTT
-	}
-	parsed, err := parse(strings.NewReader(content))
-	if err != nil {
-		var line int
-		if _, unnamed := fmt.Sscanf(err.Error(), "astisub: line %d", &line); unnamed != nil {
+	lines := strings.Split(sheet.Decode(string(content)), "\n")
+	var timed []int
+	for i, line := range lines {
+		if len(line) > maxLineBytes {
 			return nil, errUnreadable
 		}
-		return nil, sheet.AtLine(badTiming, line)
+		if lines[i] = strings.TrimSpace(line); looksTimed.MatchString(line) {
+			timed = append(timed, i)
+		}
 	}
+	if len(timed) == 0 {
+		return nil, errUnreadable
+	}
+	form := formOf(lines[:timed[0]])
+
 	var cues []Cue
-	for _, item := range parsed.Items {
-		if text := textOf(item); text != "" {
-			cues = append(cues, Cue{float64(item.StartAt.Milliseconds()) / 1000, float64(item.EndAt.Milliseconds()) / 1000, text})
+	for n, at := range timed {
+		below := lines[at+1:]
+		if n+1 < len(timed) {
+			below = form.withoutNextLabel(lines[at+1 : timed[n+1]])
+		}
+		cue, isTimed := form.cue(lines[at], below)
+		if !isTimed {
+			return nil, sheet.AtLine(badTiming, at+1)
+		}
+		if cue.Text != "" {
+			cues = append(cues, cue)
 		}
 	}
 	if len(cues) == 0 {
@@ -73,22 +86,63 @@ func Read(file []byte) ([]Cue, error) {
 	return cues, nil
 }
 
-// shield keeps astisub from losing text. It knows three entities, drops a space between tags, takes any "<" for a tag
-// and any "-->" for times, reads mistyped times as text, and stops without a word at a long line.
-func shield(content string) (string, error) {
-	var shielded strings.Builder
-	for i, line := range strings.Split(content, "\n") {
-		if !looksTimed.MatchString(line) {
-			line = loneBracket.ReplaceAllStringFunc(escapes.Replace(line), func(rest string) string { return strings.ReplaceAll(rest, "<", "&lt;") })
-		} else if !strings.Contains(line, "-->") {
-			return "", sheet.AtLine(badTiming, i+1)
-		}
-		if len(line) >= bufio.MaxScanTokenSize {
-			return "", errUnreadable
-		}
-		shielded.WriteString(line + "\n")
+// form is what the lines above the first times say about a file.
+type form struct{ isWebVTT, isNumbered bool }
+
+func formOf(head []string) form {
+	last := lastWritten(head)
+	return form{strings.HasPrefix(strings.Join(head, ""), "WEBVTT"), last >= 0 && cueNumber.MatchString(head[last])}
+}
+
+func lastWritten(lines []string) int {
+	last := len(lines) - 1
+	for last >= 0 && lines[last] == "" {
+		last--
 	}
-	return shielded.String(), nil
+	return last
+}
+
+// withoutNextLabel leaves out the number or name of the cue that follows these lines.
+func (f form) withoutNextLabel(lines []string) []string {
+	last := lastWritten(lines)
+	if last < 0 {
+		return nil
+	}
+	isNumber, standsAsLabel := cueNumber.MatchString(lines[last]), last > 0 && last == len(lines)-1 && lines[last-1] == ""
+	if (isNumber && f.isNumbered) || (standsAsLabel && (isNumber || f.isWebVTT)) {
+		return lines[:last]
+	}
+	return lines
+}
+
+func (f form) cue(times string, lines []string) (cue Cue, isTimed bool) {
+	var block strings.Builder
+	parse := astisub.ReadFromSRT
+	if f.isWebVTT {
+		parse = astisub.ReadFromWebVTT
+		block.WriteString("WEBVTT\n\n")
+	}
+	// Editors put direction marks around the times in Arabic files.
+	block.WriteString(invisible.ReplaceAllString(times, "") + "\n")
+	isAside := false
+	for i, line := range lines {
+		isAside = line != "" && (isAside || (f.isWebVTT && i > 0 && lines[i-1] == "" && aside.MatchString(line)))
+		if line != "" && !isAside {
+			block.WriteString(shield(line) + "\n")
+		}
+	}
+	parsed, err := parse(strings.NewReader(block.String()))
+	if err != nil || len(parsed.Items) == 0 {
+		return Cue{}, false
+	}
+	item := parsed.Items[0]
+	return Cue{float64(item.StartAt.Milliseconds()) / 1000, float64(item.EndAt.Milliseconds()) / 1000, textOf(item)}, item.StartAt <= item.EndAt
+}
+
+// shield keeps astisub from losing text. It knows three entities, drops a space between tags, and takes any "<" for a
+// tag and any "-->" for times.
+func shield(line string) string {
+	return loneBracket.ReplaceAllStringFunc(escapes.Replace(line), func(rest string) string { return strings.ReplaceAll(rest, "<", "&lt;") })
 }
 
 func textOf(item *astisub.Item) string {

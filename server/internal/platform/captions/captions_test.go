@@ -31,7 +31,11 @@ func TestAFileAsPeopleSaveItReadsLikeACleanOne(t *testing.T) {
 		"clean": srt, "with a BOM": "\ufeff" + srt, "no last line end": strings.TrimSpace(srt), "blank lines": "\n\n" + strings.ReplaceAll(srt, "\n\n", "\n \n\n") + "\n\n",
 		"CRLF": strings.ReplaceAll(srt, "\n", "\r\n"), "CR": strings.ReplaceAll(srt, "\n", "\r"),
 		"Windows-1252": encoded(t, charmap.Windows1252, srt), "UTF-16": encoded(t, unicode.UTF16(unicode.LittleEndian, unicode.UseBOM), srt),
-		"out of order, unnumbered": "01:02:03.004 --> 01:02:05.000\n2027\n\n0:00:01.5 --> 0:00:04.0\nBonjour Zoé,\nça va ?",
+		"double-spaced": strings.ReplaceAll(srt, "\n", "\n\n"), "no empty lines": strings.ReplaceAll(srt, "\n\n", "\n"),
+		"double-spaced WebVTT":            "WEBVTT\n\n00:01.500 --> 00:04.000\n\nBonjour Zoé,\n\nça va ?\n\nNOTE to\ncheck\n\n01:02:03.004 --> 01:02:05.000\n\n2027\n",
+		"direction marks":                 strings.NewReplacer("\n0", "\n\u200f0", "\n2\n", "\n\u200f2\n").Replace(srt),
+		"neither numbers nor empty lines": "00:00:01,500 --> 00:00:04,000\nBonjour Zoé,\nça va ?\n01:02:03,004 --> 01:02:05,000\n2027",
+		"out of order, unnumbered":        "01:02:03.004 --> 01:02:05.000\n2027\n\n0:00:01.5 --> 0:00:04.0\nBonjour Zoé,\nça va ?",
 		"WebVTT": "\ufeffWEBVTT - Zoom\nKind: captions\n\nSTYLE\n::cue { color: red }\n\nNOTE by hand\n\nintro\n00:01.500 --> 00:04.000 align:start\n" +
 			"<v Nadia>Bonjour<00:02.000><c> Zoé,</c>\nça va ?\n\n01:02:03.004 --> 01:02:05.000\n2027\n",
 	} {
@@ -62,7 +66,7 @@ func TestWhatIsNotCaptionsIsRefused(t *testing.T) {
 		_, err := captions.Read([]byte(file))
 		assert.EqualError(t, err, "unreadable_captions", "%.20q", file)
 	}
-	for _, mistake := range []string{"01:0x:03,004 --> 01:02:05,000", "01:02:03,004 -> 01:02:05,000", "01:02:03,004 -->"} {
+	for _, mistake := range []string{"01:0x:03,004 --> 01:02:05,000", "01:02:03,004 -> 01:02:05,000", "01:02:03,004 -->", "01:02:03,004 --> 00:02:05,000"} {
 		_, err := captions.Read([]byte(strings.Replace(srt, "01:02:03,004 --> 01:02:05,000", mistake, 1)))
 		assert.EqualError(t, err, "invalid line.7:bad_timing", mistake)
 	}

@@ -177,3 +177,12 @@ func Words(cell string) string {
 	}, norm.NFKD.String(cell))
 	return strings.Join(strings.Fields(letterForms.Replace(plain)), " ")
 }
+
+// OrNothing empties what people and programs write for "none".
+func OrNothing(cell string) string {
+	switch strings.ToLower(strings.Trim(cell, "-–—#/? ")) {
+	case "", "0", "n/a", "na", "null", "none", "aucun", "aucune", "keiner", "kein", "nessuno", "لا يوجد":
+		return ""
+	}
+	return cell
+}

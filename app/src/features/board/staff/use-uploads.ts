@@ -5,6 +5,7 @@ import { refreshScreen } from '@/core/queries';
 import { accountAtom } from '@/core/session/session';
 import { newId } from '@/platform/ids';
 import type { LocalFile } from '@/platform/local-file';
+import { guardAgainstClosing } from '@/platform/presence';
 
 export interface Upload {
   /** Of the resource to come, so that a retry makes no twin. */
@@ -50,12 +51,14 @@ async function send(one: Upload) {
 
 export function retry(one: Upload) {
   change(one.id, { failure: undefined, percent: 0 });
+  const allowClosing = guardAgainstClosing();
   queue = queue
     .then(() => (one.transfer.signal.aborted ? undefined : send(one)))
     // A refused key has been swept away, so the bytes must go again.
     .catch((failure: unknown) =>
       change(one.id, hasCode(failure, 'invalid') ? { failure, key: undefined } : { failure }),
-    );
+    )
+    .finally(allowClosing);
 }
 
 export function addUploads(folderId: string, files: { title: string; file: LocalFile }[]) {

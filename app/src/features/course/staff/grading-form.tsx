@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { ApiError, call, type Grading, hasCode, limits, type Submission } from '@/core/api';
@@ -23,9 +24,22 @@ function readGrade(text: string) {
   throw new ApiError({ code: 'invalid', fields: [{ field: 'grade', code: 'out_of_range' }] });
 }
 
+const doubleTapMs = 600;
+
+/** The next submission appears under the finger, where a double tap would accept it unread. */
+function useHasJustAppeared() {
+  const [hasJustAppeared, setHasJustAppeared] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasJustAppeared(false), doubleTapMs);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasJustAppeared;
+}
+
 export function GradingForm({ submission: { id, revision }, onReplace }: Props) {
   const { t } = useI18n();
   const isWide = useIsWide();
+  const hasJustAppeared = useHasJustAppeared();
   const form = useForm<{ status: Grading['status']; grade: string; comment: string }>({
     initial: { status: 'graded', grade: '', comment: '' },
     limits: { comment: limits.Grading.comment },
@@ -70,7 +84,7 @@ export function GradingForm({ submission: { id, revision }, onReplace }: Props) 
           {...form.field('comment')}
         />
       </View>
-      <Submit form={form} label={t(`grading.${status}.send`)} />
+      <Submit form={form} label={t(`grading.${status}.send`)} disabled={hasJustAppeared} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Submission } from '@/core/api';
@@ -15,25 +14,20 @@ import { cx, useIsWide } from '@/ui/theme';
 
 import { GradingForm } from './grading-form';
 import { SubmissionView } from './submission-view';
+import { useOpenedSubmission } from './use-opened-submission';
 
 export function GradingScreen() {
   const { t, format } = useI18n();
   const isWide = useIsWide();
   const pages = usePages('listSubmissions', {});
-  // A copy, so that a refreshed queue never swaps the work under a decision about to be sent.
-  const [opened, setOpened] = useState<Submission>();
-  const close = () => setOpened(undefined);
+  const { opened, open, close, settle } = useOpenedSubmission(pages.data, isWide);
 
   const detail = opened && (
     <View key={opened.id} className="gap-4">
       <SubmissionView submission={opened} />
-      <GradingForm
-        submission={opened}
-        onReplace={(next) => setOpened((current) => (current?.id === opened.id ? next : current))}
-      />
+      <GradingForm submission={opened} onReplace={(newer) => settle(opened, newer)} />
     </View>
   );
-  const prompt = pages.data?.length ? <EmptyState icon={ClipboardCheck} text={t('grading.choose')} /> : undefined;
 
   return (
     <>
@@ -43,10 +37,10 @@ export function GradingScreen() {
         width="wide"
         pages={pages}
         empty={<EmptyState icon={ClipboardCheck} text={t('grading.empty')} />}
-        detail={detail ? <Card>{detail}</Card> : prompt}
+        detail={detail && <Card>{detail}</Card>}
         renderItem={(submission: Submission) => (
           <Card
-            onPress={() => setOpened(submission)}
+            onPress={() => open(submission)}
             className={cx(
               'flex-row items-center gap-3',
               submission.id === opened?.id && 'border-accent bg-accent-soft',
@@ -67,7 +61,7 @@ export function GradingScreen() {
           </Card>
         )}
       />
-      <Sheet title={t('editor.assignment')} isOpen={!isWide && opened !== undefined} onClose={close}>
+      <Sheet key={opened?.id} title={t('editor.assignment')} isOpen={!isWide && opened !== undefined} onClose={close}>
         {!isWide && detail}
       </Sheet>
     </>

@@ -1,9 +1,11 @@
-import { Linking, Pressable, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import type { Submission } from '@/core/api';
 import { useI18n } from '@/core/i18n';
 import { Avatar } from '@/ui/avatar';
 import { Picture } from '@/ui/picture';
+import { PictureViewer } from '@/ui/picture-viewer';
 import { Text } from '@/ui/text';
 
 function Quote({ label, text }: { label: string; text: string }) {
@@ -23,6 +25,7 @@ function Quote({ label, text }: { label: string; text: string }) {
 export function SubmissionView({ submission }: { submission: Submission }) {
   const { t } = useI18n();
   const { author, courseTitle, lessonTitle, instructions, previousComment, text, images } = submission;
+  const [viewed, setViewed] = useState<number>();
 
   return (
     <>
@@ -48,9 +51,9 @@ export function SubmissionView({ submission }: { submission: Submission }) {
           {images.map(({ key, url }, index) => (
             <Pressable
               key={key}
-              role="link"
+              role="button"
               className="flex-1 active:opacity-70"
-              onPress={() => void Linking.openURL(url)}
+              onPress={() => setViewed(index)}
             >
               <Picture
                 url={url}
@@ -61,6 +64,9 @@ export function SubmissionView({ submission }: { submission: Submission }) {
             </Pressable>
           ))}
         </View>
+      )}
+      {viewed !== undefined && (
+        <PictureViewer url={images[viewed]?.url} label={t('grading.photo', { number: viewed + 1 })} onClose={() => setViewed(undefined)} />
       )}
     </>
   );

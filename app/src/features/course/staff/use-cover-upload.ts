@@ -1,16 +1,27 @@
+import { usePreventRemove } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { choosePhotos, upload } from '@/core/api';
-import { describeError } from '@/core/i18n';
+import { describeError, useI18n } from '@/core/i18n';
+import { confirm } from '@/ui/confirm';
 
 /** Picks a cover and sends it at once, so that a draft need only hold its key. */
 export function useCoverUpload(onSent: (key: string) => void) {
+  const { t } = useI18n();
   const [percent, setPercent] = useState<number>();
   const [sent, setSent] = useState<{ key: string; uri: string }>();
   const [failure, setFailure] = useState<unknown>();
   const transfer = useRef<AbortController>(undefined);
 
   useEffect(() => () => transfer.current?.abort(), []);
+
+  async function askToLeave(leave: () => void) {
+    const question = { title: t('editor.upload.leave'), message: t('editor.upload.leave.effect') };
+    if (!(await confirm({ ...question, action: t('editor.upload.leave.anyway'), danger: true }))) return;
+    setPercent(undefined);
+    leave();
+  }
+  usePreventRemove(percent !== undefined, ({ repeat }) => void askToLeave(repeat));
 
   async function run() {
     const controller = new AbortController();

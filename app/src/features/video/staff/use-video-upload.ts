@@ -1,6 +1,7 @@
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 
 import { accountAtom } from '@/core/session/session';
+import { guardAgainstClosing } from '@/platform/presence';
 import { pickVideo } from '@/platform/video-file';
 
 export interface Transfer {
@@ -40,6 +41,7 @@ async function chooseAndSend(lessonId: string) {
   const report = (change: Partial<Transfer>) =>
     publish({ controller, transfer: (transfer = { ...transfer, ...change }) });
   report({});
+  const allowClosing = guardAgainstClosing();
   try {
     const { sendVideo } = await import('./send-video');
     await sendVideo(lessonId, file, {
@@ -51,6 +53,7 @@ async function chooseAndSend(lessonId: string) {
   } catch (error) {
     publish({ error });
   } finally {
+    allowClosing();
     file.release();
   }
 }
