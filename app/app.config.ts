@@ -66,7 +66,7 @@ export default function configure({ config }: ConfigContext): ExpoConfig {
         : [],
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
       'expo-image',
       'expo-localization',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scope, type } from 'arktype';
+import { schemaScope } from 'arktype/schema';
 import { limitsOf } from './limits.ts';
 import { readContract } from './openapi.ts';
 import { clientSources } from './sources.ts';
@@ -45,6 +45,7 @@ const document = {
         {
           title: { type: 'string', maxLength: 2 },
           state: { type: 'string', enum: ['draft', 'live'] },
+          pinned: { type: 'boolean' },
           grade: { type: ['integer', 'null'] },
           counts: { type: 'object', additionalProperties: { type: 'integer' } },
           replies: { type: 'array', items: ref('Note') },
@@ -57,13 +58,16 @@ const document = {
 const contract = readContract(document);
 
 test('validators accept what a newer server may send, and refuse wrong shapes', () => {
-  const types = scope(responseDefinitions(contract)).export();
-  const accepts = (note) => !(types.Note(note) instanceof type.errors);
+  const types = schemaScope(responseDefinitions(contract)).export();
+  const accepts = (note) => types.Note.allows(note);
   const note = { title: '😀😀', state: 'draft' };
 
   assert.deepEqual(Object.keys(types), ['ApiErrorBody', 'FieldError', 'Note']);
   assert.ok(accepts({ ...note, state: 'archived', addedLater: 1, grade: null, counts: { a: 1 }, replies: [note] }));
+  assert.ok(accepts({ ...note, pinned: false, grade: 3 }));
+  assert.ok(!accepts(null));
   assert.ok(!accepts({ state: 'draft' }));
+  assert.ok(!accepts({ ...note, pinned: 0 }));
   assert.ok(!accepts({ ...note, grade: '1' }));
   assert.ok(!accepts({ ...note, counts: { a: 'one' } }));
   assert.ok(!accepts({ ...note, replies: [{}] }));

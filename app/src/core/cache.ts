@@ -1,4 +1,4 @@
-import { focusManager, hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { focusManager, hashKey, type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { watchForeground } from '@/platform/presence';
 
@@ -40,6 +40,8 @@ const keptOnDisk: ReadonlySet<unknown> = new Set<OperationId>([
   'listPosts',
   'listPinnedPosts',
   'getMyTeam',
+  'listAttention',
+  'listDownline',
   'listRecommendations',
 ]);
 
@@ -77,12 +79,9 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-/** After a block or a report, screens out of view must not show the hidden thing once more from the cache. */
-export const forgetOtherPeople = () =>
-  queryClient.resetQueries({
-    type: 'inactive',
-    predicate: ({ queryKey }) => !impersonal.includes(queryKey[0] as OperationId),
-  });
+export const showsOtherPeople = ({ queryKey }: Query) => !impersonal.includes(queryKey[0] as OperationId);
+
+export const forgetOtherPeople = () => queryClient.resetQueries({ type: 'inactive', predicate: showsOtherPeople });
 
 let closeCache: (() => void) | undefined;
 

@@ -1,18 +1,14 @@
 import './jitless';
 
-import { scope, type } from 'arktype';
+// Without arktype's parser, which generated schemas don't need. This layer may change in any release: keep it pinned.
+import { rootSchema, schemaScope } from 'arktype/schema';
 
 import { definitions } from './validators.gen';
 
 // Typed loosely on purpose: the generated types already describe these shapes, and inferring them again is slow.
-const schemas = scope(definitions as object) as unknown as { type: (name: string) => (data: unknown) => unknown };
-const compiled = new Map<string, (data: unknown) => unknown>();
+const schemas = schemaScope(definitions as object);
 
-export function matchesSchema(name: string, data: unknown) {
-  const validator = compiled.get(name) ?? schemas.type(name);
-  compiled.set(name, validator);
-  return !(validator(data) instanceof type.errors);
-}
+export const matchesSchema = (name: string, data: unknown) => schemas.resolveRoot(name).allows(data);
 
 export interface Bounds {
   min?: number;
@@ -21,7 +17,7 @@ export interface Bounds {
 
 /** Which bound a length or a number breaks. */
 export function brokenBound(size: number, { min, max }: Bounds) {
-  if (min !== undefined && !type.number.atLeast(min).allows(size)) return 'min';
-  if (max !== undefined && !type.number.atMost(max).allows(size)) return 'max';
+  if (min !== undefined && !rootSchema({ domain: 'number', min }).allows(size)) return 'min';
+  if (max !== undefined && !rootSchema({ domain: 'number', max }).allows(size)) return 'max';
   return undefined;
 }

@@ -5,12 +5,13 @@ import { queryFor } from '../queries';
 import { accountAtom } from './session';
 
 /** The signed-in person's profile, while it loads or fails too. */
-export function useMeQuery() {
+export function useMeQuery({ refetchOnMount = true } = {}) {
   const isSignedIn = useAtomValue(accountAtom) !== null;
-  return { isSignedIn, query: useQuery({ ...queryFor('getMe', {}), enabled: isSignedIn, staleTime: 1000 }) };
+  const query = useQuery({ ...queryFor('getMe', {}), enabled: isSignedIn, staleTime: 1000, refetchOnMount });
+  return { isSignedIn, query };
 }
 
-/** The signed-in person. Undefined for a moment as they sign out. */
-export const useMe = () => useMeQuery().query.data;
+/** The signed-in person, without a request, so that rows can ask too. Undefined for a moment as they sign out. */
+export const useMe = () => useMeQuery({ refetchOnMount: false }).query.data;
 
 export const useTeam = () => useQuery({ ...queryFor('getTeam', {}), staleTime: 60_000 }).data;
