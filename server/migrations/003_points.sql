@@ -51,16 +51,15 @@ BEGIN
 END $$;
 
 -- A like is one statement, so the feed's triggers reach the ledger through these two.
-CREATE FUNCTION award_like(post uuid, author uuid, liker uuid, liked_on date) RETURNS void LANGUAGE plpgsql AS $$
+CREATE FUNCTION award_likes(posts uuid[], authors uuid[], likers uuid[], days date[]) RETURNS void LANGUAGE plpgsql STRICT AS $$
 BEGIN
-  IF liker <> author THEN
-    INSERT INTO point_events (cause_id, actor_id, profile_id, amount, day, reason) VALUES (post, liker, author, 1, liked_on, 'like');
-  END IF;
+  INSERT INTO point_events (cause_id, actor_id, profile_id, amount, day, reason)
+  SELECT l.post, l.liker, l.author, 1, l.day, 'like' FROM unnest(posts, authors, likers, days) l(post, author, liker, day) WHERE l.liker <> l.author;
 END $$;
 
-CREATE FUNCTION revoke_likes(posts uuid[], liker uuid) RETURNS void LANGUAGE plpgsql AS $$
+CREATE FUNCTION revoke_likes(posts uuid[], likers uuid[]) RETURNS void LANGUAGE plpgsql STRICT AS $$
 BEGIN
-  DELETE FROM point_events WHERE cause_id = ANY(posts) AND actor_id = liker AND reason = 'like';
+  DELETE FROM point_events USING unnest(posts, likers) l(post, liker) WHERE cause_id = l.post AND actor_id = l.liker AND reason = 'like';
 END $$;
 -- +goose StatementEnd
 CREATE TRIGGER add_inserted AFTER INSERT ON point_events REFERENCING NEW TABLE AS events EXECUTE FUNCTION add_scores();

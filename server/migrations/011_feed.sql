@@ -63,21 +63,18 @@ CREATE INDEX ON mentions (profile_id);
 
 -- Triggers keep the counters and the points of likes, so that they also follow a deleted account.
 -- +goose StatementBegin
-CREATE FUNCTION count_like() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE author uuid;
+CREATE FUNCTION count_likes() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE post record;
 BEGIN
-  UPDATE posts SET like_count = like_count + 1 WHERE id = NEW.post_id RETURNING author_id INTO author;
-  PERFORM award_like(NEW.post_id, author, NEW.profile_id, NEW.day);
-  RETURN NULL;
-END $$;
-
-CREATE FUNCTION discount_likes() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE lost record;
-BEGIN
-  FOR lost IN SELECT post_id, count(*) AS likes FROM gone GROUP BY 1 ORDER BY 1 LOOP
-    UPDATE posts SET like_count = like_count - lost.likes WHERE id = lost.post_id;
+  FOR post IN SELECT post_id AS id, count(*) AS likes FROM changed GROUP BY 1 ORDER BY 1 LOOP
+    UPDATE posts SET like_count = like_count + CASE TG_OP WHEN 'INSERT' THEN post.likes ELSE -post.likes END WHERE id = post.id;
   END LOOP;
-  PERFORM revoke_likes(array_agg(post_id), profile_id) FROM gone GROUP BY profile_id;
+  IF TG_OP = 'INSERT' THEN
+    PERFORM award_likes(array_agg(post_id), array_agg((SELECT author_id FROM posts WHERE id = post_id)), array_agg(profile_id), array_agg(day))
+    FROM changed;
+  ELSE
+    PERFORM revoke_likes(array_agg(post_id), array_agg(profile_id)) FROM changed;
+  END IF;
   RETURN NULL;
 END $$;
 
@@ -99,8 +96,8 @@ BEGIN
   );
 END $$;
 -- +goose StatementEnd
-CREATE TRIGGER count_like AFTER INSERT ON likes FOR EACH ROW EXECUTE FUNCTION count_like();
-CREATE TRIGGER discount_likes AFTER DELETE ON likes REFERENCING OLD TABLE AS gone EXECUTE FUNCTION discount_likes();
+CREATE TRIGGER count_inserted AFTER INSERT ON likes REFERENCING NEW TABLE AS changed EXECUTE FUNCTION count_likes();
+CREATE TRIGGER count_deleted AFTER DELETE ON likes REFERENCING OLD TABLE AS changed EXECUTE FUNCTION count_likes();
 CREATE TRIGGER count_comments AFTER INSERT OR DELETE OR UPDATE OF visibility ON comments FOR EACH ROW EXECUTE FUNCTION count_comments();
 
 -- An announcement is the team's own word, which a block doesn't stop.

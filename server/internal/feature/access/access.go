@@ -14,6 +14,7 @@ import (
 	"ttc/internal/feature/media"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 )
 
 // Visibility is what moderation has made of an item. Unless it is Shown, its author alone sees it.
@@ -96,7 +97,7 @@ type Moderator interface {
 
 // New makes the Service.
 func New(pool *pgxpool.Pool, clock clock.Clock, media *media.Service) *Service {
-	return &Service{pool: pool, queries: store.New(pool), clock: clock, media: media}
+	return &Service{pool: pool, queries: store.New(db.Shared(pool)), clock: clock, media: media}
 }
 
 // PersonOf builds a Person from the columns of a LEFT JOIN on visible_profiles.

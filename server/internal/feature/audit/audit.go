@@ -13,6 +13,7 @@ import (
 	"ttc/internal/feature/audit/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/page"
 )
 
@@ -25,7 +26,7 @@ type Service struct {
 
 // New makes the Service.
 func New(pool *pgxpool.Pool, clock clock.Clock, log *slog.Logger) *Service {
-	return &Service{store.New(pool), clock, log}
+	return &Service{store.New(db.Shared(pool)), clock, log}
 }
 
 // Register adds the operation, and starts recording all others.

@@ -13,6 +13,7 @@ import (
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 )
 
 const reminderInterval = 15 * time.Second
@@ -35,7 +36,7 @@ type Service struct {
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	s := &Service{deps, store.New(deps.Pool)}
+	s := &Service{deps, store.New(db.Shared(deps.Pool))}
 	deps.Chores.Add("event reminders", reminderInterval, s.remind)
 	return s
 }

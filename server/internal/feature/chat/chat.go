@@ -13,7 +13,9 @@ import (
 	"ttc/internal/feature/chat/store"
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/batch"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/live"
 	"ttc/internal/platform/throttle"
 )
@@ -34,11 +36,14 @@ type Service struct {
 	deps     Deps
 	queries  *store.Queries
 	throttle *throttle.Throttle
+	outbox   *batch.Batcher[batch.All, outgoing, *Message]
 }
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	return &Service{deps, store.New(deps.Pool), throttle.New(deps.Pool, deps.Clock)}
+	s := &Service{deps: deps, queries: store.New(db.Shared(deps.Pool)), throttle: throttle.New(deps.Pool, deps.Clock)}
+	s.outbox = batch.New(s.storeMessages)
+	return s
 }
 
 // Register adds the operations.

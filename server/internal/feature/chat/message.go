@@ -2,8 +2,6 @@ package chat
 
 import (
 	"context"
-	"errors"
-	"net/http"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,18 +9,10 @@ import (
 
 	"ttc/internal/feature/access"
 	"ttc/internal/feature/chat/store"
-	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/page"
-	"ttc/internal/platform/throttle"
-)
-
-var (
-	messagesPerMember = throttle.Limit{Name: "messages", Max: 300, Window: 5 * time.Minute}
-
-	errClosed = fault.Define(http.StatusConflict, "conversation_closed")
 )
 
 // Message is one message of a thread.
@@ -34,12 +24,6 @@ type Message struct {
 	Visibility access.Visibility `json:"visibility"`
 	CreatedAt  time.Time         `json:"createdAt"`
 	ReadAt     *time.Time        `json:"readAt,omitzero"`
-}
-
-// MessageInput is a message as its sender writes it.
-type MessageInput struct {
-	ID   uuid.UUID `json:"id" format:"uuid"`
-	Text string    `json:"text" minLength:"1" maxLength:"2000"`
 }
 
 // ReadInput says how far the thread was shown, so that a message still on its way stays unread.
@@ -78,43 +62,6 @@ func (s *Service) listMessages(ctx context.Context, caller api.Caller, in *messa
 	return page.Of(in.Request, rows, func(row store.ListMessagesRow) (Message, page.Key) {
 		return messageOf(row), page.Key{Number: row.Position}
 	}), err
-}
-
-func (s *Service) sendMessage(ctx context.Context, caller api.Caller, in *api.BodyByID[MessageInput]) (Message, error) {
-	if err := s.throttle.Take(ctx, messagesPerMember, caller.ProfileID.String()); err != nil {
-		return Message{}, err
-	}
-	message, err := db.InTx(ctx, s.deps.Pool, func(tx pgx.Tx) (Message, error) {
-		sent, err := store.New(tx).Send(ctx, store.SendParams{
-			ID: in.Body.ID, ConversationID: in.ID, SenderID: caller.ProfileID, Text: in.Body.Text, Now: s.deps.Clock.Now(),
-		})
-		if err != nil {
-			return Message{}, err
-		}
-		s.hint(tx, "message.new", in.ID, caller.ProfileID, sent.RecipientID)
-		event := notification.Event{Type: notification.Message, TargetID: in.ID, ActorID: caller.ProfileID}
-		return Message{in.Body.ID, sent.Position, caller.ProfileID, in.Body.Text, access.Shown, sent.CreatedAt, nil},
-			s.deps.Notifications.Send(ctx, tx, event, sent.RecipientID)
-	})
-	if isTaken := db.Violates(err, "messages_pkey"); isTaken || errors.Is(err, pgx.ErrNoRows) {
-		return s.explainUnsent(ctx, caller.ProfileID, in, isTaken)
-	}
-	return message, err
-}
-
-// explainUnsent answers a repeat with the first message, also when the conversation has closed since.
-func (s *Service) explainUnsent(ctx context.Context, senderID uuid.UUID, in *api.BodyByID[MessageInput], isTaken bool) (Message, error) {
-	first, err := s.queries.GetOwnMessage(ctx, store.GetOwnMessageParams{ID: in.Body.ID, SenderID: senderID, ConversationID: in.ID})
-	switch {
-	case !errors.Is(err, pgx.ErrNoRows):
-		return messageOf(store.ListMessagesRow(first)), err
-	case isTaken:
-		return Message{}, fault.Conflict
-	}
-	if err := s.requireMember(ctx, senderID, in.ID); err != nil {
-		return Message{}, err
-	}
-	return Message{}, errClosed
 }
 
 func (s *Service) readMessages(ctx context.Context, caller api.Caller, in *api.BodyByID[ReadInput]) error {

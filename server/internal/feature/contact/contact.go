@@ -16,6 +16,7 @@ import (
 	"ttc/internal/feature/contact/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/sheet"
 	"ttc/internal/platform/text"
@@ -41,7 +42,7 @@ type Service struct {
 // New makes the Service.
 func New(deps Deps) *Service {
 	return &Service{
-		pool: deps.Pool, queries: store.New(deps.Pool), throttle: throttle.New(deps.Pool, deps.Clock),
+		pool: deps.Pool, queries: store.New(db.Shared(deps.Pool)), throttle: throttle.New(deps.Pool, deps.Clock),
 		importing: semaphore.NewWeighted(bytesImportedAtOnce),
 	}
 }

@@ -151,7 +151,7 @@ func (s *Service) updateCourse(ctx context.Context, caller api.Caller, in *api.B
 			return nil
 		}
 		if in.Body.Version != course.Version {
-			return errEditedMeanwhile
+			return fault.EditedMeanwhile
 		}
 		if err := s.replaceCover(ctx, tx, caller.ProfileID, course.CoverKey, fields.CoverKey); err != nil {
 			return err

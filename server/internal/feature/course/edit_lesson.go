@@ -133,7 +133,7 @@ func (s *Service) updateLesson(ctx context.Context, _ api.Caller, in *api.BodyBy
 			return nil
 		}
 		if in.Body.Version != lesson.Version {
-			return errEditedMeanwhile
+			return fault.EditedMeanwhile
 		}
 		if err := s.saveLesson(ctx, tx, in.ID, before, after); err != nil {
 			return err

@@ -14,7 +14,6 @@ var (
 	errAlreadyGraded     = fault.Define(http.StatusConflict, "already_graded")
 	errSubmissionChanged = fault.Define(http.StatusConflict, "submission_changed")
 	errCourseNotStarted  = fault.Define(http.StatusConflict, "course_not_started")
-	errEditedMeanwhile   = fault.Define(http.StatusConflict, "edited_meanwhile")
 	errNoPublishedLesson = fault.Define(http.StatusConflict, "no_published_lesson")
 	errLastLesson        = fault.Define(http.StatusConflict, "last_published_lesson")
 	errArchived          = fault.Define(http.StatusConflict, "archived")

@@ -16,6 +16,7 @@ import (
 	"ttc/internal/feature/settings"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/throttle"
 )
 
@@ -40,7 +41,7 @@ type Service struct {
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	return &Service{deps, store.New(deps.Pool), throttle.New(deps.Pool, deps.Clock)}
+	return &Service{deps, store.New(db.Shared(deps.Pool)), throttle.New(deps.Pool, deps.Clock)}
 }
 
 // Register adds the feature's operations.

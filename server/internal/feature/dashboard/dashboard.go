@@ -10,6 +10,7 @@ import (
 	"ttc/internal/feature/dashboard/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 )
 
 // Service is the dashboard feature.
@@ -19,7 +20,9 @@ type Service struct {
 }
 
 // New makes the Service.
-func New(pool *pgxpool.Pool, clock clock.Clock) *Service { return &Service{store.New(pool), clock} }
+func New(pool *pgxpool.Pool, clock clock.Clock) *Service {
+	return &Service{store.New(db.Shared(pool)), clock}
+}
 
 // Register adds the operations.
 func (s *Service) Register(r *api.Router) {

@@ -32,7 +32,7 @@ type Service struct {
 }
 
 // New makes the Service.
-func New(deps Deps) *Service { return &Service{deps, store.New(deps.Pool)} }
+func New(deps Deps) *Service { return &Service{deps, store.New(db.Shared(deps.Pool))} }
 
 // Register adds the operations.
 func (s *Service) Register(r *api.Router) {

@@ -16,6 +16,7 @@ import (
 	"ttc/internal/platform/batch"
 	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/page"
 	"ttc/internal/platform/throttle"
 )
@@ -37,13 +38,13 @@ type Service struct {
 	queries    *store.Queries
 	throttle   *throttle.Throttle
 	announcing *chore.Chore
-	likes      *batch.Batcher[likeChange, uuid.UUID, bool]
+	likes      *batch.Batcher[bool, like, bool]
 	firstPages *batch.Batcher[page.Request, uuid.UUID, *commonPage]
 }
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	s := &Service{deps: deps, queries: store.New(deps.Pool), throttle: throttle.New(deps.Pool, deps.Clock)}
+	s := &Service{deps: deps, queries: store.New(db.Shared(deps.Pool)), throttle: throttle.New(deps.Pool, deps.Clock)}
 	s.likes, s.firstPages = batch.New(s.changeLikes), batch.New(s.shareFirstPage)
 	s.announcing = deps.Chores.Add("announcements", time.Minute, s.announce)
 	return s

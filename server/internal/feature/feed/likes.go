@@ -2,7 +2,6 @@ package feed
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -12,15 +11,11 @@ import (
 	"ttc/internal/platform/fault"
 )
 
-// likeChange gathers the members who make the same change, since a post's row stays locked until each commit is on disk.
-type likeChange struct {
-	postID uuid.UUID
-	isSet  bool
-}
+type like struct{ postID, memberID uuid.UUID }
 
 func (s *Service) setLike(isSet bool) func(context.Context, api.Caller, *api.ByID) error {
 	return func(ctx context.Context, caller api.Caller, in *api.ByID) error {
-		seesPost, err := s.likes.Do(ctx, likeChange{in.ID, isSet}, caller.ProfileID)
+		seesPost, err := s.likes.Do(ctx, isSet, like{in.ID, caller.ProfileID})
 		if err == nil && !seesPost {
 			return fault.NotFound
 		}
@@ -28,18 +23,24 @@ func (s *Service) setLike(isSet bool) func(context.Context, api.Caller, *api.ByI
 	}
 }
 
-func (s *Service) changeLikes(ctx context.Context, change likeChange, memberIDs []uuid.UUID) (seesPost []bool, err error) {
-	viewerIDs, err := s.storeLikes(ctx, change, memberIDs)
-	return db.Convert(memberIDs, func(id uuid.UUID) bool { return slices.Contains(viewerIDs, id) }), err
+// changeLikes gives those that arrive together one commit, since a post's row stays locked until that is on disk.
+func (s *Service) changeLikes(ctx context.Context, isSet bool, likes []like) (seesPost []bool, err error) {
+	places, err := s.storeLikes(ctx, isSet,
+		db.Convert(likes, func(l like) uuid.UUID { return l.postID }), db.Convert(likes, func(l like) uuid.UUID { return l.memberID }))
+	seesPost = make([]bool, len(likes))
+	for _, place := range places {
+		seesPost[place-1] = true
+	}
+	return seesPost, err
 }
 
-func (s *Service) storeLikes(ctx context.Context, change likeChange, memberIDs []uuid.UUID) (viewerIDs []uuid.UUID, err error) {
-	if !change.isSet {
-		return s.queries.Unlike(ctx, store.UnlikeParams{ID: change.postID, MemberIds: memberIDs})
+func (s *Service) storeLikes(ctx context.Context, isSet bool, postIDs, memberIDs []uuid.UUID) (allowedPlaces []int32, err error) {
+	if !isSet {
+		return s.queries.Unlike(ctx, store.UnlikeParams{PostIds: postIDs, MemberIds: memberIDs})
 	}
 	today, err := s.deps.Points.Today(ctx, s.deps.Pool)
 	if err != nil {
 		return nil, err
 	}
-	return s.queries.Like(ctx, store.LikeParams{ID: change.postID, MemberIds: memberIDs, Day: today})
+	return s.queries.Like(ctx, store.LikeParams{PostIds: postIDs, MemberIds: memberIDs, Day: today})
 }

@@ -12,6 +12,7 @@ import (
 	"ttc/internal/feature/goal/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/page"
 )
@@ -28,7 +29,7 @@ type Deps struct {
 type Service struct{ queries *store.Queries }
 
 // New makes the Service.
-func New(deps Deps) *Service { return &Service{store.New(deps.Pool)} }
+func New(deps Deps) *Service { return &Service{store.New(db.Shared(deps.Pool))} }
 
 // GoalFields is a goal as its owner writes it.
 type GoalFields struct {

@@ -14,6 +14,7 @@ import (
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/text"
 )
@@ -34,7 +35,7 @@ type Service struct {
 
 // New makes the Service.
 func New(pool *pgxpool.Pool, clock clock.Clock, media *media.Service, notifications *notification.Service) *Service {
-	return &Service{pool, store.New(pool), clock, media, notifications}
+	return &Service{pool, store.New(db.Shared(pool)), clock, media, notifications}
 }
 
 // Register adds the operations.

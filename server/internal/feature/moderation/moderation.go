@@ -15,6 +15,7 @@ import (
 	"ttc/internal/feature/notification"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/throttle"
 )
 
@@ -39,7 +40,7 @@ type Service struct {
 
 // New makes the Service, which becomes the access.Moderator.
 func New(deps Deps) *Service {
-	s := &Service{deps, store.New(deps.Pool), throttle.New(deps.Pool, deps.Clock)}
+	s := &Service{deps, store.New(db.Shared(deps.Pool)), throttle.New(deps.Pool, deps.Clock)}
 	deps.Access.Moderator = s
 	return s
 }

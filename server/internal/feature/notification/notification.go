@@ -12,6 +12,7 @@ import (
 
 	"ttc/internal/feature/notification/store"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/live"
 )
 
@@ -27,6 +28,13 @@ type Event struct {
 	Outcome Outcome
 }
 
+// Recipient is someone to tell, with a target and an actor of their own.
+type Recipient struct{ ID, TargetID, ActorID uuid.UUID }
+
+func (e Event) to(ids []uuid.UUID) []Recipient {
+	return db.Convert(ids, func(id uuid.UUID) Recipient { return Recipient{id, e.TargetID, e.ActorID} })
+}
+
 // Service sends and lists notifications.
 type Service struct {
 	queries *store.Queries
@@ -36,15 +44,19 @@ type Service struct {
 
 // New makes the Service.
 func New(pool *pgxpool.Pool, clock clock.Clock, live *live.Hub) *Service {
-	return &Service{store.New(pool), clock, live}
+	return &Service{store.New(db.Shared(pool)), clock, live}
 }
 
 // Send tells each recipient once, except those who are kept from the actor or have reported the target.
 func (s *Service) Send(ctx context.Context, tx pgx.Tx, event Event, recipientIDs ...uuid.UUID) error {
-	if len(recipientIDs) == 0 {
-		return nil
-	}
-	told, err := s.insert(ctx, tx, event, recipientIDs)
+	told, err := s.insert(ctx, tx, event, event.to(recipientIDs))
+	s.hint(tx, "notification.new", told)
+	return err
+}
+
+// SendEach is Send for several events of one type.
+func (s *Service) SendEach(ctx context.Context, tx pgx.Tx, kind Type, recipients []Recipient) error {
+	told, err := s.insert(ctx, tx, Event{Type: kind}, recipients)
 	s.hint(tx, "notification.new", told)
 	return err
 }
@@ -65,19 +77,22 @@ func (s *Service) SendToEveryone(ctx context.Context, tx pgx.Tx, event Event) er
 		return err
 	}
 	s.live.PublishAfter(tx, live.Event{Channel: live.Everyone, Name: "notification.new"})
-	_, err = s.insert(ctx, tx, event, members)
+	_, err = s.insert(ctx, tx, event, event.to(members))
 	return err
 }
 
-func (s *Service) insert(ctx context.Context, tx pgx.Tx, event Event, recipientIDs []uuid.UUID) (told []uuid.UUID, err error) {
-	params := store.SendParams{
-		RecipientIds: recipientIDs, Type: string(event.Type), TargetID: event.TargetID, SourceID: cmp.Or(event.SourceID, event.TargetID),
-		Official: slices.Contains(official, event.Type), Subject: event.Subject, Outcome: string(event.Outcome), CreatedAt: s.clock.Now(),
+func (s *Service) insert(ctx context.Context, tx pgx.Tx, event Event, recipients []Recipient) (told []uuid.UUID, err error) {
+	if len(recipients) == 0 {
+		return nil, nil
 	}
-	if event.ActorID != uuid.Nil {
-		params.ActorID = &event.ActorID
-	}
-	return store.New(tx).Send(ctx, params)
+	return store.New(tx).Send(ctx, store.SendParams{
+		RecipientIds: db.Convert(recipients, func(r Recipient) uuid.UUID { return r.ID }),
+		TargetIds:    db.Convert(recipients, func(r Recipient) uuid.UUID { return r.TargetID }),
+		SourceIds:    db.Convert(recipients, func(r Recipient) uuid.UUID { return cmp.Or(event.SourceID, r.TargetID) }),
+		ActorIds:     db.Convert(recipients, func(r Recipient) uuid.UUID { return r.ActorID }),
+		Type:         string(event.Type), Official: slices.Contains(official, event.Type),
+		Subject: event.Subject, Outcome: string(event.Outcome), CreatedAt: s.clock.Now(),
+	})
 }
 
 // Settle marks as read, for everyone, what was sent about targets that have been dealt with.

@@ -1,10 +1,11 @@
 -- name: Send :many
 INSERT INTO notifications (profile_id, type, target_id, source_id, actor_id, official, subject, outcome, created_at)
-SELECT p.id, @type, @target_id, @source_id, sqlc.narg(actor_id), @official, @subject, @outcome, @created_at
-FROM profiles p
-WHERE p.id = ANY(@recipient_ids::uuid[])
-  AND (@official OR NOT EXISTS (SELECT FROM blocked_pairs b WHERE b.viewer_id = p.id AND b.other_id = sqlc.narg(actor_id)))
-  AND NOT EXISTS (SELECT FROM shunned_items s WHERE s.viewer_id = p.id AND s.item_id = @target_id)
+SELECT r.id, @type, r.target_id, r.source_id, nullif(r.actor_id, '00000000-0000-0000-0000-000000000000'), @official, @subject, @outcome, @created_at
+FROM (
+  SELECT DISTINCT unnest(@recipient_ids::uuid[]) AS id, unnest(@target_ids::uuid[]) AS target_id,
+    unnest(@source_ids::uuid[]) AS source_id, unnest(@actor_ids::uuid[]) AS actor_id
+) r, sight(r.id) s
+WHERE (SELECT true FROM profiles p WHERE p.id = r.id) AND (@official OR r.actor_id <> ALL(s.blocked)) AND r.target_id <> ALL(s.shunned)
 ON CONFLICT (profile_id, target_id) WHERE type = 'message' AND NOT read DO NOTHING
 RETURNING profile_id;
 

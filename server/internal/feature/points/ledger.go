@@ -17,7 +17,7 @@ import (
 // Reason is why points are given.
 type Reason string
 
-// The reasons for points. A like is awarded in SQL, by award_like.
+// The reasons for points. A like is awarded in SQL, by award_likes.
 const (
 	Lesson      Reason = "lesson"
 	Certificate Reason = "certificate"

@@ -3,6 +3,7 @@ package points
 import (
 	"cmp"
 	"context"
+	"crypto/sha256"
 	"fmt"
 	"maps"
 	"slices"
@@ -35,16 +36,21 @@ type Level struct {
 
 // LevelList is every level. One of them starts at 0 points.
 type LevelList struct {
-	Items []Level `json:"items" minItems:"1" maxItems:"50"`
+	Items    []Level `json:"items" minItems:"1" maxItems:"50"`
+	Revision string  `json:"revision,omitzero" maxLength:"64" doc:"Send back the one that was read, and someone else's save in between is refused."`
 }
 
 func levelIn(language api.Language, row store.Level) Level {
 	return Level{ID: row.ID, Name: cmp.Or(row.Name, presetNames[row.Preset][language]), MinPoints: row.MinPoints}
 }
 
+func revisionOf(rows []store.Level) string {
+	return fmt.Sprintf("%.8x", sha256.Sum256(fmt.Append(nil, rows)))
+}
+
 func (s *Service) listLevels(ctx context.Context, caller api.Caller, _ *api.None) (LevelList, error) {
 	rows, err := s.queries.ListLevels(ctx)
-	var list LevelList
+	list := LevelList{Revision: revisionOf(rows)}
 	for _, row := range rows {
 		list.Items = append(list.Items, levelIn(caller.Language, row))
 	}
@@ -56,7 +62,7 @@ func (s *Service) saveLevels(ctx context.Context, caller api.Caller, in *api.Bod
 		return LevelList{}, err
 	}
 	if err := db.Transact(ctx, s.deps.Pool, func(tx pgx.Tx) error {
-		return replaceLevels(ctx, store.New(tx), in.Body.Items)
+		return replaceLevels(ctx, store.New(tx), in.Body)
 	}); err != nil {
 		return LevelList{}, err
 	}
@@ -80,20 +86,26 @@ func checkLevels(levels []Level) error {
 	return nil
 }
 
-func replaceLevels(ctx context.Context, queries *store.Queries, levels []Level) error {
+func replaceLevels(ctx context.Context, queries *store.Queries, list LevelList) error {
 	// Readers go on; a second editor waits, so that two lists are never mixed.
 	if err := queries.LockLevels(ctx); err != nil {
 		return err
 	}
-	removed, err := queries.DeleteLevels(ctx)
+	removed, err := queries.ListLevels(ctx)
 	if err != nil {
+		return err
+	}
+	if list.Revision != "" && list.Revision != revisionOf(removed) {
+		return fault.EditedMeanwhile
+	}
+	if err := queries.DeleteLevels(ctx); err != nil {
 		return err
 	}
 	presets := map[uuid.UUID]string{}
 	for _, row := range removed {
 		presets[row.ID] = row.Preset
 	}
-	for _, level := range levels {
+	for _, level := range list.Items {
 		row := store.CreateLevelParams{ID: level.ID, Name: level.Name, MinPoints: level.MinPoints}
 		// Any language counts, since the editor may have switched theirs after loading the list.
 		if preset := presets[level.ID]; slices.Contains(slices.Collect(maps.Values(presetNames[preset])), level.Name) {

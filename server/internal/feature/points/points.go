@@ -13,6 +13,7 @@ import (
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/batch"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 )
 
 // Standing is a person's total and where it places them.
@@ -39,7 +40,7 @@ type Service struct {
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	s := &Service{deps: deps, queries: store.New(deps.Pool)}
+	s := &Service{deps: deps, queries: store.New(db.Shared(deps.Pool))}
 	s.boards = batch.New(s.readBoards)
 	return s
 }

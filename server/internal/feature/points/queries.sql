@@ -69,8 +69,8 @@ SELECT * FROM levels ORDER BY min_points;
 -- name: LockLevels :exec
 LOCK TABLE levels IN EXCLUSIVE MODE;
 
--- name: DeleteLevels :many
-DELETE FROM levels RETURNING id, preset;
+-- name: DeleteLevels :exec
+DELETE FROM levels;
 
 -- name: CreateLevel :exec
 INSERT INTO levels (id, name, preset, min_points) VALUES (@id, @name, @preset, @min_points);

@@ -11,6 +11,7 @@ import (
 	"ttc/internal/feature/settings"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 )
 
 // Deps is what the feature needs from the rest of the server.
@@ -30,7 +31,7 @@ type Service struct {
 }
 
 // New makes the Service.
-func New(deps Deps) *Service { return &Service{deps, store.New(deps.Pool)} }
+func New(deps Deps) *Service { return &Service{deps, store.New(db.Shared(deps.Pool))} }
 
 // Register adds the operations.
 func (s *Service) Register(r *api.Router) {

@@ -12,6 +12,7 @@ import (
 
 	"ttc/internal/feature/settings/store"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/fault"
 	"ttc/internal/platform/text"
 )
@@ -37,7 +38,7 @@ type Service struct {
 }
 
 // New makes the Service.
-func New(pool *pgxpool.Pool) *Service { return &Service{store.New(pool)} }
+func New(pool *pgxpool.Pool) *Service { return &Service{store.New(db.Shared(pool))} }
 
 // Register adds the operations.
 func (s *Service) Register(r *api.Router) {

@@ -34,7 +34,7 @@ type Service struct {
 }
 
 // New makes the Service.
-func New(deps Deps) *Service { return &Service{deps, store.New(deps.Pool)} }
+func New(deps Deps) *Service { return &Service{deps, store.New(db.Shared(deps.Pool))} }
 
 // TaskFields is what a task says.
 type TaskFields struct {

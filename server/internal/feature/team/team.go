@@ -15,6 +15,7 @@ import (
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/chore"
 	"ttc/internal/platform/clock"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/throttle"
 )
 
@@ -42,7 +43,7 @@ type Service struct {
 
 // New makes the Service.
 func New(deps Deps) *Service {
-	s := &Service{deps, store.New(deps.Pool), throttle.New(deps.Pool, deps.Clock)}
+	s := &Service{deps, store.New(db.Shared(deps.Pool)), throttle.New(deps.Pool, deps.Clock)}
 	deps.Chores.Add("ended signals", time.Hour, func(ctx context.Context) error { return s.queries.DeleteEndedSignals(ctx, deps.Clock.Now()) })
 	return s
 }

@@ -37,15 +37,16 @@ var codes, fieldCodes []string
 
 // Faults that any feature may answer with.
 var (
-	Malformed    = Define(http.StatusBadRequest, "malformed")
-	Unauthorized = Define(http.StatusUnauthorized, "unauthorized")
-	Forbidden    = Define(http.StatusForbidden, "forbidden")
-	NotFound     = Define(http.StatusNotFound, "not_found")
-	TooSlow      = Define(http.StatusRequestTimeout, "too_slow")
-	Conflict     = Define(http.StatusConflict, "conflict")
-	TooLarge     = Define(http.StatusRequestEntityTooLarge, "too_large")
-	Internal     = Define(http.StatusInternalServerError, "internal")
-	Unavailable  = Define(http.StatusServiceUnavailable, "unavailable")
+	Malformed       = Define(http.StatusBadRequest, "malformed")
+	Unauthorized    = Define(http.StatusUnauthorized, "unauthorized")
+	Forbidden       = Define(http.StatusForbidden, "forbidden")
+	NotFound        = Define(http.StatusNotFound, "not_found")
+	TooSlow         = Define(http.StatusRequestTimeout, "too_slow")
+	Conflict        = Define(http.StatusConflict, "conflict")
+	EditedMeanwhile = Define(http.StatusConflict, "edited_meanwhile")
+	TooLarge        = Define(http.StatusRequestEntityTooLarge, "too_large")
+	Internal        = Define(http.StatusInternalServerError, "internal")
+	Unavailable     = Define(http.StatusServiceUnavailable, "unavailable")
 
 	invalid     = Define(http.StatusUnprocessableEntity, "invalid")
 	rateLimited = Define(http.StatusTooManyRequests, "rate_limited")

@@ -50,18 +50,27 @@ ORDER BY m.position DESC LIMIT @row_limit;
 SELECT m.id, m.position, m.sender_id, m.text, m.visibility, m.created_at, m.read_at
 FROM messages m WHERE m.id = @id::uuid AND m.sender_id = @sender_id::uuid AND m.conversation_id = @conversation_id::uuid;
 
--- The conversation's row is locked until the commit, so positions become visible in order.
--- name: Send :one
-WITH turn AS (
-  UPDATE conversations c SET last_position = c.last_position + 1, last_message_at = greatest(c.last_message_at, @now::timestamptz)
-  FROM reachable_by(@sender_id) peer
-  WHERE c.id = @conversation_id::uuid AND @sender_id IN (c.member_a, c.member_b)
-    AND peer.id = CASE WHEN c.member_a = @sender_id::uuid THEN c.member_b ELSE c.member_a END
-  RETURNING c.last_position, c.last_message_at, peer.id AS peer_id
+-- A conversation's row is locked until the commit, so positions become visible in order.
+-- name: Send :many
+WITH locked AS MATERIALIZED (
+  SELECT c.id, c.member_a, c.member_b, c.last_position, c.last_message_at FROM conversations c
+  WHERE c.id = ANY(@conversation_ids::uuid[]) ORDER BY c.id FOR NO KEY UPDATE
+), asked AS (
+  SELECT unnest(@ids::uuid[]) AS id, unnest(@conversation_ids::uuid[]) AS conversation_id, unnest(@sender_ids::uuid[]) AS sender_id,
+    unnest(@texts::text[]) AS text, generate_subscripts(@ids::uuid[], 1) AS place
+), sent AS (
+  INSERT INTO messages (id, conversation_id, position, sender_id, text, created_at, unread_by)
+  SELECT a.id, c.id, c.last_position + row_number() OVER (PARTITION BY c.id ORDER BY a.place), a.sender_id, a.text,
+    greatest(c.last_message_at, @now::timestamptz), peer.id
+  FROM asked a JOIN locked c ON c.id = a.conversation_id AND a.sender_id IN (c.member_a, c.member_b), LATERAL (
+    SELECT r.id FROM reachable_by(a.sender_id) r WHERE r.id = CASE a.sender_id WHEN c.member_a THEN c.member_b ELSE c.member_a END OFFSET 0
+  ) peer
+  RETURNING id, conversation_id, position, sender_id, created_at, unread_by
+), moved AS (
+  UPDATE conversations c SET (last_position, last_message_at) = (SELECT max(s.position), max(s.created_at) FROM sent s WHERE s.conversation_id = c.id)
+  WHERE c.id = ANY(ARRAY(SELECT s.conversation_id FROM sent s))
 )
-INSERT INTO messages (id, conversation_id, position, sender_id, text, created_at, unread_by)
-SELECT @id, @conversation_id, turn.last_position, @sender_id, @text, turn.last_message_at, turn.peer_id FROM turn
-RETURNING position, created_at, unread_by::uuid AS recipient_id;
+SELECT s.id, s.conversation_id, s.position, s.sender_id, s.created_at, s.unread_by::uuid AS recipient_id FROM sent s;
 
 -- name: LockConversation :one
 SELECT c.id FROM conversations c WHERE c.id = @id::uuid AND @viewer_id::uuid IN (c.member_a, c.member_b) FOR NO KEY UPDATE;

@@ -23,24 +23,28 @@ UPDATE posts SET visibility = @visibility::text WHERE id = ANY(@ids::uuid[]);
 SELECT id FROM posts WHERE author_id = @author_id AND visibility <> 'hidden' ORDER BY id FOR NO KEY UPDATE;
 
 -- name: Like :many
-WITH viewer AS (
-  SELECT member.id FROM unnest(@member_ids::uuid[]) member(id)
-  WHERE EXISTS (SELECT FROM posts p WHERE p.id = @id AND p.visibility = 'shown' FOR NO KEY UPDATE)
-    AND (SELECT true FROM visible_posts(member.id) v WHERE v.id = @id)
+WITH allowed AS (
+  SELECT a.place, a.post_id, a.member_id FROM (
+    SELECT unnest(@post_ids::uuid[]) AS post_id, unnest(@member_ids::uuid[]) AS member_id, generate_subscripts(@post_ids::uuid[], 1) AS place
+  ) a
+  WHERE a.post_id = ANY(ARRAY(SELECT p.id FROM posts p WHERE p.id = ANY(@post_ids::uuid[]) AND p.visibility = 'shown' ORDER BY p.id FOR NO KEY UPDATE))
+    AND (SELECT true FROM visible_posts(a.member_id) v WHERE v.id = a.post_id)
 ), liked AS (
-  INSERT INTO likes (post_id, profile_id, day) SELECT @id, viewer.id, @day FROM viewer ON CONFLICT DO NOTHING
+  INSERT INTO likes (post_id, profile_id, day) SELECT a.post_id, a.member_id, @day FROM allowed a ON CONFLICT DO NOTHING
 )
-SELECT viewer.id::uuid FROM viewer;
+SELECT allowed.place::int FROM allowed;
 
 -- name: Unlike :many
-WITH viewer AS (
-  SELECT member.id FROM unnest(@member_ids::uuid[]) member(id)
-  WHERE EXISTS (SELECT FROM posts p WHERE p.id = @id FOR NO KEY UPDATE)
-    AND (SELECT true FROM visible_posts(member.id) v WHERE v.id = @id)
+WITH allowed AS (
+  SELECT a.place, a.post_id, a.member_id FROM (
+    SELECT unnest(@post_ids::uuid[]) AS post_id, unnest(@member_ids::uuid[]) AS member_id, generate_subscripts(@post_ids::uuid[], 1) AS place
+  ) a
+  WHERE a.post_id = ANY(ARRAY(SELECT p.id FROM posts p WHERE p.id = ANY(@post_ids::uuid[]) ORDER BY p.id FOR NO KEY UPDATE))
+    AND (SELECT true FROM visible_posts(a.member_id) v WHERE v.id = a.post_id)
 ), unliked AS (
-  DELETE FROM likes l WHERE l.post_id = @id AND l.profile_id = ANY(ARRAY(SELECT viewer.id FROM viewer))
+  DELETE FROM likes l USING allowed a WHERE l.post_id = a.post_id AND l.profile_id = a.member_id
 )
-SELECT viewer.id::uuid FROM viewer;
+SELECT allowed.place::int FROM allowed;
 
 -- name: Pin :execrows
 UPDATE posts p SET announcement = true, pinned_at = coalesce(p.pinned_at, @now::timestamptz)
