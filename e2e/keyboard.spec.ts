@@ -10,7 +10,8 @@ const holdsFocus = (target: Locator) => target.evaluate((element) => element.con
 /** Tabs to a control, which must show that it has the focus. */
 async function reach(control: Locator, key = 'Tab') {
   await expect(control).toBeEnabled();
-  for (let stops = 0; stops < MOST_STOPS && !(await holdsFocus(control)); stops++) await control.page().keyboard.press(key);
+  for (let stops = 0; stops < MOST_STOPS && !(await holdsFocus(control)); stops++)
+    await control.page().keyboard.press(key);
   await expect(control).toBeFocused();
   await expect(control).toHaveCSS('outline-style', 'solid');
 }

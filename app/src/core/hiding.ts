@@ -13,7 +13,8 @@ const unaffected: OperationId[] = ['getConversation', 'listBlocks', 'getMyTeam']
 const readOf = ({ queryKey }: Query) => queryKey[0] as OperationId;
 
 /** Staff's own lists go on showing what members no longer see. */
-const isAffected = (query: Query) => operations[readOf(query)].access === 'member' && !unaffected.includes(readOf(query));
+const isAffected = (query: Query) =>
+  operations[readOf(query)].access === 'member' && !unaffected.includes(readOf(query));
 
 const mentions = ({ queryKey, state }: Query, id: string) => JSON.stringify([queryKey, state.data]).includes(id);
 

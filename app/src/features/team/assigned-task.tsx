@@ -42,7 +42,11 @@ export function AssignedTaskRow({ task, onOpenOwner }: AssignedTaskRowProps) {
         {task.title}
       </Text>
       <View className="flex-row flex-wrap gap-1.5">
-        {task.done ? <Badge tone="accent" icon={Check} label={t('team.task.done')} /> : <Badge label={t('task.open')} />}
+        {task.done ? (
+          <Badge tone="accent" icon={Check} label={t('team.task.done')} />
+        ) : (
+          <Badge label={t('task.open')} />
+        )}
         {task.dueAt && <DueBadge date={task.dueAt} isSettled={task.done} />}
       </View>
     </View>
@@ -51,7 +55,11 @@ export function AssignedTaskRow({ task, onOpenOwner }: AssignedTaskRowProps) {
   return (
     <Card flush className="flex-row items-center pe-1">
       {onOpenOwner ? (
-        <Pressable role="button" onPress={() => onOpenOwner(task.owner)} className="flex-1 flex-row gap-3 py-3 ps-3 -outline-offset-4 active:opacity-60">
+        <Pressable
+          role="button"
+          onPress={() => onOpenOwner(task.owner)}
+          className="flex-1 flex-row gap-3 py-3 ps-3 -outline-offset-4 active:opacity-60"
+        >
           <Avatar name={task.owner.displayName ?? ''} url={task.owner.avatarUrl} />
           {details}
         </Pressable>

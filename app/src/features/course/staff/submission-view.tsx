@@ -49,12 +49,7 @@ export function SubmissionView({ submission }: { submission: Submission }) {
       {images.length > 0 && (
         <View className="flex-row gap-2">
           {images.map(({ key, url }, index) => (
-            <Pressable
-              key={key}
-              role="button"
-              className="flex-1 active:opacity-70"
-              onPress={() => setViewed(index)}
-            >
+            <Pressable key={key} role="button" className="flex-1 active:opacity-70" onPress={() => setViewed(index)}>
               <Picture
                 url={url}
                 label={t('grading.photo', { number: index + 1 })}
@@ -66,7 +61,11 @@ export function SubmissionView({ submission }: { submission: Submission }) {
         </View>
       )}
       {viewed !== undefined && (
-        <PictureViewer url={images[viewed]?.url} label={t('grading.photo', { number: viewed + 1 })} onClose={() => setViewed(undefined)} />
+        <PictureViewer
+          url={images[viewed]?.url}
+          label={t('grading.photo', { number: viewed + 1 })}
+          onClose={() => setViewed(undefined)}
+        />
       )}
     </>
   );
