@@ -90,7 +90,7 @@ test('operations have flat inputs, and streams are left out', async () => {
     /saveNote: { input: { id: string; limit\?: number; body: NoteInput; }; output: Note; }/,
   );
   assert.match(source('types'), /deleteNote: { input: Record<string, never>; output: void; }/);
-  assert.match(source('types'), /state: 'draft' \| 'live'; grade\?: number \| null;/);
+  assert.match(source('types'), /state: 'draft' \| 'live'; pinned\?: boolean; grade\?: number \| null;/);
   assert.match(
     source('operations'),
     /saveNote: { method: 'PUT', path: '\/notes\/{id}', access: 'member', output: 'Note' }/,

@@ -17,7 +17,7 @@ export function responseDefinitions({ schemas, operations }: Contract): Record<s
     }
     const choices = (schema.oneOf ?? schema.anyOf)?.map(define) ?? typesOf(schema).map((type) => single(type, schema));
     // An array is a union, and an empty object allows anything.
-    return choices.length > 1 ? (choices.flat() as RootSchema) : (choices[0] ?? {});
+    return choices.length > 1 ? choices.flat() : (choices[0] ?? {});
   }
 
   function single(type: string, schema: Schema): RootSchema {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from './text';
-import { cx, useColors, useUiLocale } from './theme';
+import { useColors, useUiLocale } from './theme';
 
 const fills = { accent: 'accent', gold: 'gold-bright', danger: 'danger' } as const;
 

@@ -14,6 +14,8 @@ import (
 	"ttc/internal/platform/db"
 )
 
+func TestMain(m *testing.M) { apptest.Main(m) }
+
 const countDown = `-- name: CountDown :many
 SELECT 100 / ($1 % 7), nullif(repeat('é', n - 1), 'é'), md5(n::text)::uuid, to_timestamp(n), ARRAY[n, $1]
 FROM generate_series(1, $1::int) n`
