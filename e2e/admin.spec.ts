@@ -133,7 +133,7 @@ test('the dashboard shows where a course loses people, in a colour and under a l
   await field(page, 'Or your own colour code').fill('FFEE00');
   await field(page, 'Time zone').fill('rome');
   await page.getByRole('radio', { name: 'Europe/Rome' }).click();
-  await field(page, 'Contact').fill('help@sunrise.example');
+  await field(page, 'Contact').fill('help@sunrise.example.org');
   await button(page, 'Save').click();
   await expect
     .poll(() => team.owner.api.call('getTeam', {}))
@@ -153,8 +153,8 @@ test('the dashboard shows where a course loses people, in a colour and under a l
   await expect(button(visitor, 'Join the team')).toHaveCSS('background-color', 'rgb(255, 238, 0)');
   await expectAccessible(visitor);
   await visitor.goto(`${emptyServer.origin}/app/rules`);
-  await expect(visitor.getByRole('link', { name: 'help@sunrise.example' })).toHaveAttribute(
+  await expect(visitor.getByRole('link', { name: 'help@sunrise.example.org' })).toHaveAttribute(
     'href',
-    'mailto:help@sunrise.example',
+    'mailto:help@sunrise.example.org',
   );
 });

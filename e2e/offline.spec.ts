@@ -188,7 +188,7 @@ test('a tab left open over an update moves to the new build and keeps its draft'
       // Until the browser drops them, the old scripts are still in its own cache.
       await (await tab.context().newCDPSession(tab)).send('Network.clearBrowserCache');
       await button(tab, 'Back').click();
-      await expect(tab.locator('script[src*="entry-"]')).toHaveAttribute('src', /-next\.js$/);
+      await expect(tab.locator('script[src*="metro-runtime-"]')).toHaveAttribute('src', /-next\.js$/);
       await tab.goto(`${server.origin}/app/profile`);
       await expect(field(tab, 'About me')).toHaveValue('Half a thought');
       await button(tab, 'Back').click();

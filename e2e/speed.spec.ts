@@ -77,12 +77,13 @@ test('what was blocked or deleted here leaves every cache, with no read answered
   await leaveTraces();
   await holdReads(page);
 
+  await page.goForward();
+  await expect(page).toHaveTitle(/^Post/);
+  await button(page, 'Post options').click();
+  await confirm(page, 'Delete');
   await page.getByRole('article').filter({ hasText: 'Buy my list' }).getByLabel('Post options').click();
   await confirm(page, 'Block');
   await expect(shown(page, 'Buy my list')).toHaveCount(0);
-  await page.goForward();
-  await button(page, 'Post options').click();
-  await confirm(page, 'Delete');
   await expectNoTrace();
   await expect.poll(() => disk(page)).not.toMatch(/Paul Pest|Buy my list|Sent in haste/);
   await page.reload();

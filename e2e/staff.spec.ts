@@ -35,7 +35,7 @@ test('acceptance 4: grading an assignment notifies the member and completes the 
 
   await page.setViewportSize(LAPTOP);
   await open(page, team.owner, '/staff/grading');
-  await text(page, member.displayName).click();
+  await button(page, new RegExp(member.displayName)).click();
   await expect(text(page, 'I called Nadia.')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
   await field(page, 'Grade out of 100 (optional)').fill('101');

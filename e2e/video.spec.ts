@@ -43,7 +43,7 @@ async function linkClock(page: Page, dataDir: string) {
     aged(link: string) {
       const { origin, pathname, searchParams } = new URL(link);
       const expires = Number(searchParams.get('expires')) - 60 * (clock.minutes - Number(searchParams.get('minute')));
-      const signature = createHmac('sha256', key).update(`GET 0 ${expires} ${pathname.replace('/files/', '')}`);
+      const signature = createHmac('sha256', key).update(` GET 0 ${expires} ${pathname.replace('/files/', '')}`);
       return `${origin}${pathname}?expires=${expires}&signature=${signature.digest('base64url')}`;
     },
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { shareAsync } from 'expo-sharing';
 import { I18nManager } from 'react-native';

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanup } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { ExpoRoot } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
 import { call } from '@/core/api';
@@ -18,7 +17,6 @@ import {
   leaveFor,
   network,
   press,
-  routes,
   screen,
   see,
   setAirplaneMode,
@@ -81,7 +79,7 @@ test('an invited recruit is offered push while waiting, and the tap on the appro
   await owner.call('approveMember', { id });
   expect((await nextPush()).body).toBe('Welcome! You’ve been approved.');
   phone.tap(phone.tray[0]);
-  await render(<ExpoRoot context={routes} location="/" />);
+  await launch();
   expect(await screen.findByRole('heading', { name: 'Courses' })).toBeOnTheScreen();
   await waitFor(async () => expect((await call('listNotifications', {})).items).toMatchObject([{ read: true }]));
 });

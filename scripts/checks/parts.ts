@@ -79,8 +79,10 @@ export const parts: Record<string, Part> = {
   server: {
     about: 'Go tests on Postgres, with the race detector',
     needs: ['race', 'postgres', 'ffmpeg'],
-    check: (args) =>
-      show('go', ['test', '-race', ...(args.length > 0 ? args : ['./...'])], serverDir, { CGO_ENABLED: '1' }),
+    check: async (args) => {
+      await show('go', ['test', '-race', ...(args.length > 0 ? args : ['./...'])], serverDir, { CGO_ENABLED: '1' });
+      if (args.length === 0) await show('go', ['test', './internal/demo'], serverDir, { CGO_ENABLED: '0' });
+    },
   },
   drills: {
     about: 'crashes, a full disk, a restore, an upgrade and two instances, in short',

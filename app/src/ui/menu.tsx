@@ -24,8 +24,8 @@ export function Menu({ label, items }: { label: string; items: readonly MenuItem
   function choose(item: MenuItem) {
     chosen.current = item;
     setIsOpen(false);
-    // iOS presents nothing new until this sheet has gone.
-    if (Platform.OS !== 'ios') runChosen();
+    // Until this sheet has gone, iOS presents nothing new and a browser has not given the focus back.
+    if (Platform.OS === 'android') runChosen();
   }
 
   return (

@@ -23,7 +23,7 @@ export function Scroller({ children, ...props }: ScrollViewProps) {
   }, []);
 
   return (
-    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" {...props}>
+    <ScrollView ref={scrollView} tabIndex={0} keyboardShouldPersistTaps="handled" {...props}>
       <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>
   );

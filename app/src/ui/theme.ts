@@ -1,12 +1,12 @@
 import { createContext, use } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { palettes, wideFrom } from './tokens';
 
-/** The app provides the team's own. */
-export const PalettesContext = createContext(palettes);
+/** The app provides the team's own, light or dark. */
+export const ColorsContext = createContext(palettes.light);
 
-export const useColors = () => use(PalettesContext)[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export const useColors = () => use(ColorsContext);
 
 export const useIsWide = () => useWindowDimensions().width >= wideFrom;
 

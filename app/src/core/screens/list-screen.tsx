@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/ui/button';
+import { Scroller } from '@/ui/scroller';
 import { cx, useIsWide, useUiLocale } from '@/ui/theme';
 
 import { columnOf, Frame, type FrameProps, useRefreshControl } from './frame';
@@ -37,6 +38,7 @@ export function ListScreen<Item extends object>({
         <View className={hasPanes ? 'w-2/5' : 'flex-1'}>
           {/* In a browser, FlashList forgets its place on Back and leaves rows out of reading order. */}
           <FlatList
+            tabIndex={0}
             data={pages.data}
             keyExtractor={keyOf}
             renderItem={({ item }) => <View className={cx(column, 'pb-3')}>{renderItem(item)}</View>}
@@ -60,13 +62,9 @@ export function ListScreen<Item extends object>({
           />
         </View>
         {hasPanes && (
-          <ScrollView
-            className="flex-1"
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-1 pb-8 pt-1"
-          >
+          <Scroller className="flex-1" contentContainerClassName="gap-4 px-1 pb-8 pt-1">
             {detail}
-          </ScrollView>
+          </Scroller>
         )}
       </View>
     </Frame>

@@ -40,7 +40,6 @@ export function MonthGrid({ month, today, events, chosenDay, onChooseDay, onChoo
       <Pressable
         key={index}
         role="button"
-        aria-label={t('calendar.dayEvents', { day: format.day(day), count: ofDay.length })}
         onPress={() => onChooseDay(isChosen ? undefined : day)}
         className={cx(
           'flex-1 items-center gap-0.5 rounded-md px-0.5 py-0.5',
@@ -48,7 +47,11 @@ export function MonthGrid({ month, today, events, chosenDay, onChooseDay, onChoo
           isChosen ? 'bg-sunken' : 'hover:bg-ground active:bg-sunken',
         )}
       >
-        <View className={cx('min-h-7 min-w-7 justify-center rounded-full', day === today && 'bg-accent')}>
+        <View
+          role="img"
+          aria-label={t('calendar.dayEvents', { day: format.day(day), count: ofDay.length })}
+          className={cx('min-h-7 min-w-7 justify-center rounded-full', day === today && 'bg-accent')}
+        >
           <Text
             variant={ofDay.length > 0 ? 'label' : 'small'}
             tone={day === today ? 'on-accent' : ofDay.length > 0 ? 'ink' : 'muted'}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Person } from '@/core/api';
 import { useI18n } from '@/core/i18n';
@@ -20,12 +20,13 @@ export function PersonAvatar({ person, size = 44 }: { person: Person; size?: num
   return (
     <Pressable
       role="link"
-      aria-label={person.displayName}
       onPress={() => openProfile(person)}
       hitSlop={Math.max(0, (44 - size) / 2)}
       className="rounded-full active:opacity-70"
     >
-      {avatar}
+      <View role="img" aria-label={person.displayName}>
+        {avatar}
+      </View>
     </Pressable>
   );
 }

@@ -4,6 +4,7 @@ import { call, type Contact, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
 import { optional } from '@/core/optional';
+import { setRead } from '@/core/queries';
 import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
@@ -40,6 +41,8 @@ export function ContactSheet({ contact, onClose, onAdded }: ContactSheetProps) {
       const saved = await (contact
         ? call('updateContact', { id: contact.id, body })
         : withId(body, (id) => call('createContact', { body: { id, ...body } })));
+      // The next change, or an Undo, starts from what the details show.
+      setRead('getContact', { id: saved.id }, saved);
       onClose();
       onAdded?.(saved);
     },

@@ -45,7 +45,7 @@ export function WrittenText({ item, numberOfLines }: { item: Written; numberOfLi
         typeof part === 'string' ? (
           <Fragment key={index}>{withLinks(part)}</Fragment>
         ) : (
-          <Span key={index} role="link" className="bg-accent-soft text-accent" onPress={() => openProfile(part)}>
+          <Span key={index} role="link" className="text-accent underline" onPress={() => openProfile(part)}>
             {isolate(`@${part.name}`)}
           </Span>
         ),

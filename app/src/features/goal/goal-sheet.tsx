@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ApiError, call, type Goal, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
-import { useIsOnline, useWrite } from '@/core/queries';
+import { refreshScreen, useIsOnline, useWrite } from '@/core/queries';
 import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
@@ -44,7 +44,8 @@ export function GoalSheet({ goal, onClose }: { goal?: Goal; onClose: () => void 
     draft: `goal/${goal?.id ?? 'new'}`,
     async submit(typed) {
       const body = read(typed);
-      if (goal) await call('updateGoal', { id: goal.id, body });
+      // The card shows the change before the sheet closes, since the next edit starts from the card.
+      if (goal) await call('updateGoal', { id: goal.id, body }).then(refreshScreen);
       else await withId(body, (id) => call('createGoal', { body: { id, ...body } }));
       onClose();
     },

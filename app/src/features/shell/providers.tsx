@@ -2,20 +2,22 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { palettesAtom } from '@/core/accent';
 import { queryClient } from '@/core/cache';
 import { useI18n } from '@/core/i18n';
 import { useColourVariables } from '@/platform/colours';
 import { directionProps } from '@/platform/locale';
-import { PalettesContext, type UiLocale, UiLocaleContext, useColors } from '@/ui/theme';
+import { ColorsContext, type UiLocale, UiLocaleContext, useColors } from '@/ui/theme';
 
 export function Providers({ children }: { children: ReactNode }) {
+  // Asked here alone, so that every text changes with the ground behind it.
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <PalettesContext value={useAtomValue(palettesAtom)}>
+    <ColorsContext value={useAtomValue(palettesAtom)[scheme]}>
       <Themed>{children}</Themed>
-    </PalettesContext>
+    </ColorsContext>
   );
 }
 

@@ -31,8 +31,11 @@ var workspaces = sync.Pool{New: func() any {
 
 func hold(rows pgx.Rows) *heldRows {
 	w := workspaces.Get().(*workspace)
-	w.fields, w.plans, w.values, w.bytes = append(w.fields[:0], rows.FieldDescriptions()...), w.plans[:0], w.values[:0], w.bytes[:0]
+	w.fields, w.plans, w.values, w.bytes = w.fields[:0], w.plans[:0], w.values[:0], w.bytes[:0]
 	for rows.Next() {
+		if len(w.fields) == 0 {
+			w.fields = append(w.fields, rows.FieldDescriptions()...)
+		}
 		for _, value := range rows.RawValues() {
 			if value != nil {
 				w.bytes = append(w.bytes, value...)
