@@ -35,14 +35,14 @@ test('acceptance 1: a recruit waits until staff approve', async ({ page: owner, 
 
   await owner.goto(`${app}/staff/approvals`);
   await expect(shown(owner, /Sponsored by .Nadia Berger/)).toBeVisible();
-  await button(owner, 'Decline').click();
+  await button(owner, 'Reject').click();
   await owner.getByRole('textbox', { name: 'Reason' }).fill('Please add your family name.');
-  await button(owner, 'Decline').last().click();
+  await button(owner, 'Reject').last().click();
   await expect(shown(owner, 'No requests here')).toBeVisible();
   await button(recruit, 'Check again').click();
   await expect(shown(recruit, 'Please add your family name.')).toBeVisible();
 
-  await shown(owner, 'Declined').click();
+  await shown(owner, 'Rejected').click();
   await button(owner, 'Approve').click();
   await expect(shown(owner, '1 person approved')).toBeVisible();
   await button(recruit, 'Check again').click();

@@ -24,14 +24,14 @@ import (
 
 func TestApplicantsHearTheDecisionInTheirLanguage(t *testing.T) {
 	w := newWorld(t)
-	owner, welcome, declined := w.Owner(), w.Pending(JSON{"language": "ar"}), w.Pending()
-	phones := []string{register(welcome), register(declined)}
+	owner, welcome, rejected := w.Owner(), w.Pending(JSON{"language": "ar"}), w.Pending()
+	phones := []string{register(welcome), register(rejected)}
 	owner.Post("/staff/members/"+welcome.ID.String()+"/approve", nil).OK()
-	owner.Post("/staff/members/"+declined.ID.String()+"/reject", JSON{"reason": "Unknown"}).OK()
+	owner.Post("/staff/members/"+rejected.ID.String()+"/reject", JSON{"reason": "Unknown"}).OK()
 
 	pushed := w.pushed()
 	require.Equal(t, phones, tokens(pushed))
-	assert.Equal(t, []string{"أهلًا بك! قُبل طلب انضمامك.", "Your request was declined."}, bodies(pushed))
+	assert.Equal(t, []string{"أهلًا بك! قُبل طلب انضمامك.", "Your request was rejected."}, bodies(pushed))
 	listed := apptest.Items[notification.Notification](welcome, "/notifications")[0]
 	assert.Equal(t, map[string]string{"id": listed.ID.String(), "type": "approval", "targetId": welcome.ID.String()}, pushed[0].Data)
 	assert.Empty(t, w.pushed())
