@@ -45,12 +45,12 @@ function Details({ saved, onDeleted }: { saved: Contact; onDeleted: () => void }
   const [isEditing, setIsEditing] = useState(false);
   const change = useWrite((body: Contact) => call('updateContact', { id: body.id, body }));
   const contact = change.isPending ? change.variables : saved;
-  const restore = useWrite(() => call('createContact', { body: saved }));
+  const restore = useWrite((body: Contact) => call('createContact', { body }));
   const remove = useWrite(
-    () => call('deleteContact', { id: saved.id }),
-    () => {
+    ({ id }: Contact) => call('deleteContact', { id }),
+    (_, deleted) => {
       onDeleted();
-      showToast(t('contact.deleted'), 'accent', { label: t('common.undo'), onPress: () => restore.mutate() });
+      showToast(t('contact.deleted'), 'accent', { label: t('common.undo'), onPress: () => restore.mutate(deleted) });
     },
   );
 
@@ -112,7 +112,7 @@ function Details({ saved, onDeleted }: { saved: Contact; onDeleted: () => void }
           label={t('common.delete')}
           busy={remove.isPending}
           disabled={!isOnline}
-          onPress={() => remove.mutate()}
+          onPress={() => remove.mutate(contact)}
         />
       </View>
       {isEditing && <ContactSheet contact={contact} onClose={() => setIsEditing(false)} />}
