@@ -87,7 +87,7 @@ CREATE TABLE assignments (
   updated_at timestamptz NOT NULL,
   UNIQUE (profile_id, lesson_id)
 );
-CREATE INDEX ON assignments (lesson_id, status) INCLUDE (id);
+CREATE INDEX ON assignments (lesson_id, status) INCLUDE (id, submitted_at);
 CREATE INDEX ON assignments (graded_by);
 CREATE INDEX ON assignments (submitted_at, id) WHERE status = 'submitted';
 

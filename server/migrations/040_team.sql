@@ -70,8 +70,9 @@ BEGIN
       RAISE check_violation USING CONSTRAINT = 'sponsors_make_no_loop';
     END IF;
     DELETE FROM uplines
-    WHERE leader_id = ANY(ARRAY(SELECT leader_id FROM uplines WHERE member_id = NEW.id))
-      AND member_id IN (SELECT NEW.id UNION ALL SELECT member_id FROM uplines WHERE leader_id = NEW.id);
+    WHERE member_id = ANY(NEW.id || ARRAY(SELECT member_id FROM uplines WHERE leader_id = NEW.id))
+      -- Not by the index of leaders, where the top one has the whole team.
+      AND (leader_id = ANY(ARRAY(SELECT leader_id FROM uplines WHERE member_id = NEW.id))) IS TRUE;
   END IF;
   INSERT INTO uplines (leader_id, member_id, depth)
   SELECT above.id, below.id, above.depth + 1 + below.depth

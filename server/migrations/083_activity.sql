@@ -3,11 +3,10 @@
 -- exactly one visit in it whose gap reaches back beyond it, so people can be counted without keeping who they were.
 CREATE TABLE visits (
   day date NOT NULL,
-  gap int NOT NULL CHECK (gap BETWEEN 1 AND 30),
-  -- Several rows for one count, so that a crowd doesn't queue for one.
+  -- Several rows for one day, so that a crowd doesn't queue for one.
   lane int NOT NULL,
-  members int NOT NULL,
-  PRIMARY KEY (day, gap, lane)
+  members_by_gap int[] NOT NULL CHECK (cardinality(members_by_gap) = 30),
+  PRIMARY KEY (day, lane)
 );
 
 -- +goose StatementBegin
@@ -24,8 +23,8 @@ DECLARE
   days_away int = least(30, CASE WHEN OLD.active_at >= OLD.approved_at THEN today - team_day(OLD.active_at) END);
 BEGIN
   IF days_away > 0 THEN
-    INSERT INTO visits AS v VALUES (today, days_away, uuid_hash(NEW.id) & 3, 1)
-    ON CONFLICT (day, gap, lane) DO UPDATE SET members = v.members + 1;
+    INSERT INTO visits AS v VALUES (today, uuid_hash(NEW.id) & 3, array_fill(0, ARRAY[days_away - 1]) || 1 || array_fill(0, ARRAY[30 - days_away]))
+    ON CONFLICT (day, lane) DO UPDATE SET members_by_gap[days_away] = v.members_by_gap[days_away] + 1;
   END IF;
   RETURN NULL;
 END $$;

@@ -41,17 +41,19 @@ func (s *Service) getActivity(ctx context.Context, _ api.Caller, in *activityReq
 	visits, err := s.queries.ListVisits(ctx, store.ListVisitsParams{FirstDay: days[0].Date.Column(), LeadIn: month})
 	for _, v := range visits {
 		// A visit counts in the spans that the same person's visit before it no longer reaches.
+		var awayAtLeast [month + 2]int32
+		for gap := month; gap > 0; gap-- {
+			awayAtLeast[gap] = awayAtLeast[gap+1] + v.MembersByGap[gap-1]
+		}
 		for i := max(v.Day, 0); i < min(v.Day+month, in.Days); i++ {
-			since, sinceEarlier := i-v.Day, i-v.Day+v.Gap
+			since := i - v.Day
 			if since == 0 {
-				days[i].Day += v.Members
+				days[i].Day += awayAtLeast[1]
 			}
-			if since < week && sinceEarlier >= week {
-				days[i].Week += v.Members
+			if since < week {
+				days[i].Week += awayAtLeast[week-since]
 			}
-			if sinceEarlier >= month {
-				days[i].Month += v.Members
-			}
+			days[i].Month += awayAtLeast[month-since]
 		}
 	}
 	return Activity{days}, err

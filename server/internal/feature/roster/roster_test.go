@@ -41,6 +41,8 @@ func TestStaffFindAnyoneByNameOrEmail(t *testing.T) {
 		"q=" + url.QueryEscape("احمد"):    "أحمد منصور",
 		"q=H_W-75":                        "Hélène Weiß",
 		"q=@post.example":                 "Hélène Weiß,أحمد منصور",
+		"q=.example":                      "Bob Weiss,Hélène Weiß,Karim,Nadia,أحمد منصور",
+		"q=@team.example":                 "Bob Weiss,Karim,Nadia",
 		"q=%25%25%25":                     "",
 		"show=staff":                      "Karim,Nadia",
 		"show=no_sponsor":                 "Karim",

@@ -37,7 +37,7 @@ type Gate struct {
 
 type socket struct {
 	caller   api.Caller
-	queue    chan Event
+	queue    chan *Event // pointers, since most of each queue stays empty
 	end      context.CancelFunc
 	channels map[string]struct{} // under the hub's lock
 }
@@ -45,7 +45,7 @@ type socket struct {
 // send drops a socket that cannot keep up. Its app connects again and catches up.
 func (s *socket) send(event Event) {
 	select {
-	case s.queue <- event:
+	case s.queue <- &event:
 	default:
 		s.end()
 	}
@@ -63,7 +63,7 @@ func (h *Hub) Handler(gate Gate) http.HandlerFunc {
 			return
 		}
 		ctx, end := context.WithCancel(context.Background())
-		s := &socket{caller, make(chan Event, maxQueuedEvents), end, map[string]struct{}{}}
+		s := &socket{caller, make(chan *Event, maxQueuedEvents), end, map[string]struct{}{}}
 		if !h.add(s) {
 			end()
 			api.WriteError(w, r, fault.Unavailable)
@@ -120,7 +120,7 @@ func (h *Hub) write(ctx context.Context, conn *websocket.Conn, s *socket) {
 	defer h.remove(s)
 	defer s.end()
 	for ticks := time.Tick(heartbeat); ; {
-		event := Event{Name: "ping"}
+		event := &Event{Name: "ping"}
 		select {
 		case <-ctx.Done():
 			_ = conn.CloseNow()

@@ -11,8 +11,8 @@ FROM (SELECT count(*) AS waiting, min(p.created_at) AS oldest FROM profiles p WH
 SELECT team_day(@now)::date;
 
 -- name: ListVisits :many
-SELECT (v.day - @first_day::date)::int AS day, v.gap, sum(v.members)::int AS members
-FROM visits v WHERE v.day > sqlc.arg(first_day)::date - sqlc.arg(lead_in)::int GROUP BY v.day, v.gap;
+SELECT (v.day - @first_day::date)::int AS day, v.members_by_gap
+FROM visits v WHERE v.day > sqlc.arg(first_day)::date - sqlc.arg(lead_in)::int;
 
 -- name: ListCompletions :many
 SELECT c.id, c.title, c.position, coalesce(t.started, 0)::bigint AS started, coalesce(t.certified, 0)::bigint AS finished

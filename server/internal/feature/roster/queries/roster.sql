@@ -23,21 +23,38 @@ FROM profiles p WHERE p.id = ANY(ARRAY(
 ))
 ORDER BY left(p.search_name, 40), p.id LIMIT @row_limit;
 
+-- A domain can match everyone. Then the next names fill the page, and the index of emails is not read.
 -- name: Search :many
+WITH asked AS (SELECT '%' || regexp_replace(@email::text, '([\\%_])', '\\\1', 'g') || '%' AS email_pattern),
+near AS (
+  SELECT following.id FROM (
+    (SELECT m.id, m.auth_uid, left(m.search_name, 40) AS sort_name FROM profiles m
+     WHERE m.status = 'approved' AND (left(m.search_name, 40), m.id) > (@after_name::text, @after_id::uuid) ORDER BY 3, 1 LIMIT 4 * @row_limit::int)
+    UNION ALL
+    (SELECT m.id, m.auth_uid, left(m.search_name, 40) FROM profiles m
+     WHERE m.status <> 'approved' AND (left(m.search_name, 40), m.id) > (@after_name::text, @after_id::uuid) ORDER BY 3, 1 LIMIT 4 * @row_limit::int)
+    ORDER BY 3, 1 LIMIT 4 * @row_limit::int
+  ) following
+  WHERE @show::text = 'all' AND (SELECT a.email FROM accounts a WHERE a.id = following.auth_uid) LIKE (SELECT email_pattern FROM asked)
+  ORDER BY following.sort_name, following.id LIMIT @row_limit::int
+)
 SELECT p.id, p.display_name, (SELECT a.email FROM accounts a WHERE a.id = p.auth_uid)::text AS email,
   coalesce(p.avatar_key, '')::text AS avatar_key, p.status, p.role, p.is_owner, left(p.search_name, 40)::text AS sort_name
 FROM profiles p
-WHERE (
-    (p.search_name LIKE (SELECT containing(@longest_word::text)) AND p.search_name LIKE ALL(ARRAY(SELECT containing(word) FROM unnest(@words::text[]) word)))
-    OR p.auth_uid = ANY(ARRAY(SELECT a.id FROM accounts a WHERE a.email LIKE (SELECT '%' || regexp_replace(@email::text, '([\\%_])', '\\\1', 'g') || '%')))
-  )
+WHERE p.id = ANY(ARRAY(
+    SELECT m.id FROM profiles m
+    WHERE m.search_name LIKE (SELECT containing(@longest_word::text)) AND m.search_name LIKE ALL(ARRAY(SELECT containing(word) FROM unnest(@words::text[]) word))
+    UNION ALL SELECT id FROM near
+    UNION ALL SELECT (SELECT m.id FROM profiles m WHERE m.auth_uid = a.id) FROM accounts a
+    WHERE (SELECT count(*) FROM near) < @row_limit::int AND a.email LIKE (SELECT email_pattern FROM asked)
+  ))
   AND CASE @show::text
     WHEN 'all' THEN true
     WHEN 'staff' THEN p.role = 'staff'
     WHEN 'no_sponsor' THEN p.status = 'approved' AND p.sponsor_id IS NULL AND NOT p.is_owner
     ELSE p.status = @show::text END
   AND (left(p.search_name, 40), p.id) > (@after_name::text, @after_id::uuid)
-ORDER BY left(p.search_name, 40), p.id LIMIT @row_limit;
+ORDER BY left(p.search_name, 40), p.id LIMIT @row_limit::int;
 
 -- name: Get :one
 SELECT p.display_name, a.email, coalesce(p.avatar_key, '')::text AS avatar_key, p.status, p.status_reason, p.role, p.is_owner,
