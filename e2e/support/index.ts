@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { Api, PASSWORD } from '../../scripts/lib/api.ts';
+export { PASSWORD } from '../../scripts/lib/api.ts';
 export { samplePhoto, sampleVideo } from '../../scripts/lib/sample-files.ts';
 export { signInByCookie } from './cookie.ts';
 export { test } from './fixtures.ts';
