@@ -124,7 +124,8 @@ CREATE FUNCTION post_cards(viewer uuid) RETURNS SETOF post_card LANGUAGE sql STA
     p.author_id, coalesce(a.display_name, ''), coalesce(a.avatar_key, ''), coalesce(a.role, ''),
     p.like_count > 0 AND (SELECT true FROM likes l WHERE l.post_id = p.id AND l.profile_id = viewer) IS TRUE,
     p.like_count - CASE WHEN p.like_count > 0 AND s.blocked <> '{}' THEN (
-      SELECT count(*)::int FROM likes l WHERE l.post_id = p.id AND l.profile_id = ANY(s.blocked)
+      -- One look-up for each person: with ANY, the planner may read all the likes of a popular post.
+      SELECT count(DISTINCT other)::int FROM unnest(s.blocked) other WHERE (SELECT true FROM likes l WHERE l.post_id = p.id AND l.profile_id = other)
     ) ELSE 0 END,
     p.comment_count + CASE WHEN s.blocked <> '{}' OR s.shunned <> '{}' OR EXISTS (
       SELECT FROM comments c WHERE c.author_id = viewer AND c.visibility <> 'shown'

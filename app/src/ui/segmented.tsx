@@ -24,7 +24,7 @@ export function Segmented<Value extends string>({ options, value, onChange }: Se
             onPress={select}
             {...pressOnSpace(select)}
             className={cx(
-              'min-h-11 max-w-full grow justify-center rounded-md border px-3 active:opacity-70',
+              'min-h-11 max-w-full grow justify-center rounded-md border px-1.5 active:opacity-70',
               isSelected ? 'border-line bg-surface' : 'border-transparent',
             )}
           >

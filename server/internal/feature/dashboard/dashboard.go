@@ -10,7 +10,6 @@ import (
 	"ttc/internal/feature/dashboard/store"
 	"ttc/internal/platform/api"
 	"ttc/internal/platform/clock"
-	"ttc/internal/platform/db"
 )
 
 // Service is the dashboard feature.
@@ -21,7 +20,7 @@ type Service struct {
 
 // New makes the Service.
 func New(pool *pgxpool.Pool, clock clock.Clock) *Service {
-	return &Service{store.New(db.Shared(pool)), clock}
+	return &Service{store.New(pool), clock}
 }
 
 // Register adds the operations.
