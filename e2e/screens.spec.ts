@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { palettes } from '../app/src/ui/tokens.ts';
 import { expect, LAPTOP, test } from './support/index.ts';
 import { tour, VISITORS } from './support/tour.ts';
 
@@ -61,6 +62,7 @@ for (const [locale, looks] of Object.entries(LOOKS)) {
           for (const { viewport, colorScheme } of looks) {
             await page.setViewportSize(viewport);
             await page.emulateMedia({ colorScheme });
+            await expect(page.locator('html')).toHaveCSS('--ground', palettes[colorScheme].ground);
             await redrawn(page);
             const found = [...(await barriers(page)), ...(await overflows(page)), ...errors.splice(0)];
             faults.push(...found.map((fault) => `${route}, ${viewport.width} px, ${colorScheme}: ${fault}`));

@@ -36,7 +36,7 @@ export function LeaderboardScreen() {
       <View className={isWide ? 'flex-row items-start gap-6' : 'gap-3'}>
         <View className={cx('gap-3', isWide && 'flex-1')}>
           <CommunityTabs current="leaderboard" />
-          <View className="max-w-full self-center">
+          <View className="w-full max-w-xs self-center">
             <Segmented options={options} value={period} onChange={setPeriod} />
           </View>
           <Loaded query={query}>{(board) => <Board board={board} />}</Loaded>

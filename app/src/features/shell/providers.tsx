@@ -2,18 +2,18 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useMemo } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 
 import { palettesAtom } from '@/core/accent';
 import { queryClient } from '@/core/cache';
 import { useI18n } from '@/core/i18n';
-import { useColourVariables } from '@/platform/colours';
+import { useColourVariables, useIsDark } from '@/platform/colours';
 import { directionProps } from '@/platform/locale';
 import { ColorsContext, type UiLocale, UiLocaleContext, useColors } from '@/ui/theme';
 
 export function Providers({ children }: { children: ReactNode }) {
   // Asked here alone, so that every text changes with the ground behind it.
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useIsDark() ? 'dark' : 'light';
   return (
     <ColorsContext value={useAtomValue(palettesAtom)[scheme]}>
       <Themed>{children}</Themed>
