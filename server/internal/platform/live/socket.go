@@ -70,7 +70,7 @@ func (h *Hub) Handler(gate Gate) http.HandlerFunc {
 			return
 		}
 		// No cookie opens the socket, so its origin doesn't matter.
-		conn, err := websocket.Accept(w, r, &websocket.AcceptOptions{Subprotocols: []string{protocol}, InsecureSkipVerify: true})
+		conn, err := websocket.Accept(withSmallBuffers{w}, r, &websocket.AcceptOptions{Subprotocols: []string{protocol}, InsecureSkipVerify: true})
 		if err != nil {
 			end()
 			h.remove(s)
