@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { ExpoRoot } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
 import { call } from '@/core/api';
@@ -15,8 +16,10 @@ import {
   go,
   launch,
   leaveFor,
+  moveClock,
   network,
   press,
+  routes,
   screen,
   see,
   setAirplaneMode,
@@ -78,8 +81,10 @@ test('an invited recruit is offered push while waiting, and the tap on the appro
   await cleanup();
   await owner.call('approveMember', { id });
   expect((await nextPush()).body).toBe('Welcome! You’ve been approved.');
+  moveClock(1);
   phone.tap(phone.tray[0]);
-  await launch();
+  // Not `launch`, whose closing of the session would forget the tap.
+  await render(<ExpoRoot context={routes} location="/" />);
   expect(await screen.findByRole('heading', { name: 'Courses' })).toBeOnTheScreen();
   await waitFor(async () => expect((await call('listNotifications', {})).items).toMatchObject([{ read: true }]));
 });
