@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { countCharacters } from '@/ui/characters';
 
-import { ApiError, type FieldErrorCode } from './api';
+import { ApiError, type FieldErrorCode, hasCode } from './api';
 import { loadValidators } from './api/transport';
 import type { Bounds } from './api/validate';
 import { useDraft } from './drafts';
@@ -81,6 +81,8 @@ export function useForm<Values extends object>({
       await refreshScreen();
       draft.discard();
     } catch (error) {
+      // The other person's version is then at hand, to compare with or to go back to.
+      if (hasCode(error, 'edited_meanwhile')) await refreshScreen();
       if (error instanceof ApiError)
         setFieldErrors(Object.fromEntries(error.fields.map(({ field, code }) => [field, code])));
       setFailure(error);

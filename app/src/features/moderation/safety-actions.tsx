@@ -27,7 +27,6 @@ export function useBlocking() {
   const blocking = useWrite(
     ({ person }: { person: Person; onGone?: () => void }) => call('block', { id: person.id }),
     (_, { person, onGone }) => {
-      void forgetOtherPeople();
       onGone?.();
       showToast(t('safety.blocked', { name: isolate(nameOf(person)) }));
     },

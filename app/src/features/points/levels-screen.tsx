@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
-import { call, hasCode, limits } from '@/core/api';
+import { call, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
-import { refreshScreen, setRead, useRead } from '@/core/queries';
+import { setRead, useRead } from '@/core/queries';
 import { Loaded } from '@/core/screens/loaded';
 import { Screen } from '@/core/screens/screen';
 import { Submit } from '@/core/screens/submit';
@@ -27,13 +27,7 @@ export function LevelsScreen() {
     initial: { items: rowsOf(query.data?.items ?? []), revision: query.data?.revision },
     draft: 'levels',
     submit: async ({ items, revision }) => {
-      try {
-        setRead('listLevels', {}, await call('saveLevels', { body: { items: levelsOf(items), revision } }));
-      } catch (error) {
-        // Discarding the draft then shows the other person's levels.
-        if (hasCode(error, 'edited_meanwhile')) await refreshScreen();
-        throw error;
-      }
+      setRead('listLevels', {}, await call('saveLevels', { body: { items: levelsOf(items), revision } }));
       showToast(t('common.saved'));
     },
   });

@@ -1,9 +1,7 @@
 import { useRef } from 'react';
 
-import { hasCode } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
-import { refreshScreen } from '@/core/queries';
 import { showToast } from '@/ui/toast';
 
 /**
@@ -16,12 +14,7 @@ export function useEditor<Values extends { version: number }>(options: Parameter
   const form = useForm<Values>({
     ...options,
     submit: async (values) => {
-      try {
-        await options.submit(values);
-      } catch (error) {
-        if (hasCode(error, 'edited_meanwhile')) await refreshScreen();
-        throw error;
-      }
+      await options.submit(values);
       if (afterSave.current) afterSave.current();
       else showToast(t('common.saved'));
     },
