@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { button, expect, field, LAPTOP, open, samplePhoto, shown, Team, test } from './support/index.ts';
+import { barriers, button, expect, field, LAPTOP, open, samplePhoto, shown, Team, test } from './support/index.ts';
 
 const inSheet = (page: Page, name: string) =>
   page.getByRole('dialog').last().getByRole('button', { name, exact: true });
@@ -14,11 +13,6 @@ async function choose(page: Page, label: string, file: { name: string; mimeType:
 async function download(page: Page, label: string) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
   return readFile(await file.path(), 'utf8');
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
-  expect(violations).toEqual([]);
 }
 
 test('a team moves in from a spreadsheet, and a recruit claims before her sponsor', async ({
@@ -44,7 +38,7 @@ test('a team moves in from a spreadsheet, and a recruit claims before her sponso
   await expect(shown(page, /Line 4 · .Zoé Twice/)).toBeVisible();
   await expect(shown(page, 'Unknown sponsor')).toBeVisible();
   await expect(button(page, 'Invite 2 people')).toBeVisible();
-  await expectAccessible(page);
+  expect(await barriers(page)).toEqual([]);
   await page.getByRole('checkbox', { name: /without a sponsor/ }).click();
   await button(page, 'Invite 3 people').click();
   const links = await download(page, 'Download the list of links');
@@ -144,7 +138,7 @@ test('the dashboard shows where a course loses people, in a colour and under a l
   await expect(button(page, /Approvals.*Oldest: .* ago.*1/)).toBeVisible();
   await expect(shown(page, 'Started by 3, finished by 1')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText([/Welcome.3100%$/, /Your list.133%Biggest drop: 2/]);
-  await expectAccessible(page);
+  expect(await barriers(page)).toEqual([]);
 
   const visitor = await anotherPage({ colorScheme: 'dark' });
   await visitor.goto(`${emptyServer.origin}/app/welcome`);

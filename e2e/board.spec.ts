@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { button, expect, field, LAPTOP, open, samplePhoto, shown, test } from './support/index.ts';
+import { barriers, button, expect, field, LAPTOP, open, samplePhoto, shown, test } from './support/index.ts';
 
 /** A real PDF, printed by the browser. */
 async function printPdf(page: Page, name: string) {
@@ -71,7 +70,7 @@ test('staff fill a folder with many files, and a member opens and shares them', 
     name: 'Guide d’accueil.pdf',
     content: pdf.buffer,
   });
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  expect(await barriers(page)).toEqual([]);
 
   const [reader] = await Promise.all([page.context().waitForEvent('page'), button(page, /^Guide/).click()]);
   const viewer = () => reader.frames().find((frame) => frame.url().startsWith('chrome-extension:'));

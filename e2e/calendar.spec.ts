@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
-import { button, expect, field, LAPTOP, open, shown, test } from './support/index.ts';
+import { barriers, button, expect, field, LAPTOP, open, shown, test } from './support/index.ts';
 
 const videoLink = 'https://meet.example/j/1?ids=a,b;c';
 const atSixUtc = {
@@ -89,7 +88,7 @@ test('staff plan a weekly series, a member books, and hears of changes', async (
   await open(page, member, '/calendar?month=2098-03');
   await button(page, 'Next month').click();
   await expect(button(page, /Team call.*20:00 – 21:00/)).toHaveCount(2);
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  expect(await barriers(page)).toEqual([]);
   await button(page, /^1 ?Apr.*Team call/).click();
   await button(page, 'Book my place').click();
   await expect(shown(page, /^Booked$/)).toBeVisible();

@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { palettes } from '../app/src/ui/tokens.ts';
-import { expect, LAPTOP, test } from './support/index.ts';
+import { barriers, expect, LAPTOP, test } from './support/index.ts';
 import { tour, VISITORS } from './support/tour.ts';
 
 const SMALL_PHONE = { width: 320, height: 640 };
@@ -17,17 +16,6 @@ const LOOKS = {
     { viewport: LAPTOP, colorScheme: 'light' },
   ],
 } as const;
-
-async function barriers(page: Page) {
-  // The app has no frames, so axe needs no second page to join their results in.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 /** Boxes that cut their content off at a side, with no ellipsis to say so. The page itself is such a box. */
 const overflows = (page: Page) =>
@@ -57,18 +45,20 @@ for (const [locale, looks] of Object.entries(LOOKS)) {
         page.on('console', (message) => message.type() === 'error' && errors.push(`console: ${message.text()}`));
         page.on('pageerror', (error) => errors.push(`uncaught: ${error.message}`));
 
-        const faults = [];
-        for await (const route of tour(page, demoServer.origin, visitor)) {
+        async function inspect() {
           for (const { viewport, colorScheme } of looks) {
             await page.setViewportSize(viewport);
             await page.emulateMedia({ colorScheme });
             await expect(page.locator('html')).toHaveCSS('--ground', palettes[colorScheme].ground);
             await redrawn(page);
-            const found = [...(await barriers(page)), ...(await overflows(page)), ...errors.splice(0)];
-            faults.push(...found.map((fault) => `${route}, ${viewport.width} px, ${colorScheme}: ${fault}`));
+            const faults = [...(await barriers(page)), ...(await overflows(page)), ...errors.splice(0)];
+            expect.soft(faults, `${viewport.width} px, ${colorScheme}`).toEqual([]);
           }
         }
-        expect(faults).toEqual([]);
+
+        for await (const route of tour(page, demoServer.origin, visitor)) {
+          await test.step(route, inspect, { timeout: 45_000 });
+        }
       });
     }
   });

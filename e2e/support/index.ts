@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 export { PASSWORD } from '../../scripts/lib/api.ts';
 export { samplePhoto, sampleVideo } from '../../scripts/lib/sample-files.ts';
+export { barriers } from './barriers.ts';
 export { signInByCookie } from './cookie.ts';
 export { test } from './fixtures.ts';
 export { button, field, link, open, shown } from './pages.ts';

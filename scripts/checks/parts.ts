@@ -1,14 +1,15 @@
-import { createTeam } from '../lib/api.ts';
-import { startScratchServer } from '../lib/server-process.ts';
 import { rmSync } from 'node:fs';
+import path from 'node:path';
 import { expoExport } from '../builds/expo.ts';
 import { checkGenerated } from '../builds/generated.ts';
 import { buildServer } from '../builds/server.ts';
 import { buildWeb } from '../builds/web.ts';
 import { drillNeeds, runDrills } from '../drills/run.ts';
-import { appDir, fromRoot, root, serverDir } from '../lib/paths.ts';
+import { createTeam } from '../lib/api.ts';
+import { appDir, fromRoot, root, serverDir, toolsDir } from '../lib/paths.ts';
 import { startPushStandIn } from '../lib/push-stand-in.ts';
 import { Failure, run } from '../lib/run.ts';
+import { startScratchServer } from '../lib/server-process.ts';
 import { step } from '../lib/step.ts';
 import type { Need } from '../setup/needs.ts';
 
@@ -31,6 +32,12 @@ async function together(...checks: Promise<unknown>[]) {
 async function checkGoFormat() {
   const unformatted = await run('gofmt', ['-l', '-s', 'server']);
   if (unformatted) throw new Failure(`${unformatted}These files need \`npm run format\`.`);
+}
+
+function lintGo() {
+  // Cached findings name their files in full, so they hold only for a checkout at this path.
+  const cache = path.join(toolsDir, 'cache/golangci-lint', root);
+  return run('golangci-lint', ['run'], { cwd: serverDir, env: { CGO_ENABLED: '0', GOLANGCI_LINT_CACHE: cache } });
 }
 
 async function exportForPhones() {
@@ -65,11 +72,7 @@ export const parts: Record<string, Part> = {
   lint: {
     about: 'ESLint and golangci-lint',
     needs: ['golangci-lint'],
-    check: () =>
-      together(
-        run('eslint', ['--max-warnings=0', '.']),
-        run('golangci-lint', ['run'], { cwd: serverDir, env: { CGO_ENABLED: '0' } }),
-      ),
+    check: () => together(run('eslint', ['--max-warnings=0', '.']), lintGo()),
   },
   scripts: {
     about: 'tests of the tooling',
