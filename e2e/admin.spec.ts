@@ -145,7 +145,7 @@ test('the dashboard shows where a course loses people, in a colour and under a l
   await expect(shown(visitor, 'Team Sunrise')).toBeVisible();
   await expect(visitor.locator('img')).toHaveJSProperty('naturalWidth', 300);
   await expect(button(visitor, 'Join the team')).toHaveCSS('background-color', 'rgb(255, 238, 0)');
-  await expectAccessible(visitor);
+  expect(await barriers(visitor)).toEqual([]);
   await visitor.goto(`${emptyServer.origin}/app/rules`);
   await expect(visitor.getByRole('link', { name: 'help@sunrise.example.org' })).toHaveAttribute(
     'href',
