@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { button, expect, field, open, type Person, samplePhoto, shown, Team, test } from './support/index.ts';
+import {
+  button,
+  expect,
+  field,
+  holdPhotos,
+  open,
+  type Person,
+  samplePhoto,
+  shown,
+  Team,
+  test,
+} from './support/index.ts';
 
 const post = (author: Person, text: string) => author.api.call('createPost', { body: { id: randomUUID(), text } });
 const article = (page: Page, text: string | RegExp) =>
@@ -23,9 +34,12 @@ test('a post with a picture and a mention is liked, commented on, edited and del
   await field(page, 'Your post').pressSequentially('Thanks @helene fr');
   await page.getByRole('dialog').getByRole('button', { name: 'Hélène Friend' }).click();
   await page.keyboard.type('for example.org/tips');
+  const release = await holdPhotos(page);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Add a photo').click();
   await (await chooser).setFiles(await samplePhoto(800, 600));
+  await expect(button(page, 'Publish')).toBeDisabled();
+  await release();
   await expect(button(page, 'Remove the photo')).toBeVisible();
 
   await page.reload();

@@ -166,9 +166,12 @@ test('an assignment keeps its draft and photos through a restart and a redo', as
   await openFirstStep(page);
   await answer.fill('Here it is.');
   const photo = await samplePhoto(800, 600);
+  const release = await holdPhotos(page);
   const chooser = page.waitForEvent('filechooser');
   await button(page, /^Add photos/).click();
   await (await chooser).setFiles([photo, photo, photo, photo]);
+  await expect(button(page, 'Hand in')).toBeDisabled();
+  await release();
   await expect(button(page, /^Remove photo/)).toHaveCount(3);
   await expect(button(page, /^Add photos/)).toHaveCount(0);
 
@@ -184,7 +187,6 @@ test('an assignment keeps its draft and photos through a restart and a redo', as
     id,
     body: { status: 'redo', revision: 1, comment: 'One is blurred.' },
   });
-  await page.reload();
   await expect(shown(page, 'One is blurred.')).toBeVisible();
   await button(page, 'Remove photo 2').click();
   await button(page, 'Hand in again').click();
@@ -192,7 +194,6 @@ test('an assignment keeps its draft and photos through a restart and a redo', as
   expect((await handedIn())?.imageKeys).toEqual(first?.imageKeys.toSpliced(1, 1));
 
   await team.owner.api.call('gradeSubmission', { id, body: { status: 'graded', revision: 2, grade: 90 } });
-  await page.reload();
   await expect(shown(page, 'Grade: 90/100')).toBeVisible();
   await expect(button(page, 'See my certificate')).toBeVisible();
 });

@@ -76,10 +76,15 @@ for (const [ownerLanguage, memberLanguage] of [
     await owner.describeAccount('Nadia Berger', 'nadia@team.example');
     await owner.press('setup.submit');
     await expect(owner.page).toHaveURL(/\/app\/?$/);
-    await owner.page.goto(`${app}/staff/courses`);
+    await owner.press('home.steps.course');
     await buildCourse(owner, photo, video);
-    await owner.page.goto(`${app}/profile`);
+    await owner.control('link', 'shell.home').click();
+    await expect(owner.control('button', 'home.steps.course')).toBeHidden();
+    await owner.press('home.steps.invite');
     const code = /[A-Z2-9]{4}-[A-Z2-9]{4}/.exec(await owner.page.getByText(/[A-Z2-9]{4}-[A-Z2-9]{4}/).innerText())[0];
+
+    await owner.control('link', 'shell.approvals').click();
+    await owner.sees(owner.t('approvals.empty'));
 
     await member.page.goto(`${app}/sign-up?sponsor=${code}`);
     await member.sees('Nadia Berger');
@@ -87,7 +92,6 @@ for (const [ownerLanguage, memberLanguage] of [
     await member.page.getByRole('checkbox').click();
     await member.press('auth.createAccount');
     await member.sees(member.t('waiting.pending'));
-    await owner.page.goto(`${app}/staff/approvals`);
     await owner.press('approvals.approve');
     await owner.sees(owner.t('approvals.empty'));
     await member.press('waiting.refresh');
@@ -111,23 +115,20 @@ for (const [ownerLanguage, memberLanguage] of [
     await member.press('assignment.submit');
     await member.sees(member.t('assignment.status.submitted'));
 
-    await owner.page.goto(`${app}/staff/grading`);
+    await owner.page.getByRole('link', { name: owner.t('shell.grading') }).click();
     await owner.page.getByText('عبد الله').first().click();
     await owner.page.getByText(owner.t('grading.redo'), { exact: true }).click();
     await owner.fill('grading.redo.comment', 'Say who came.');
     await owner.press('grading.redo.send');
     await owner.sees(owner.t('grading.redo.done'));
-    await member.page.reload();
     await member.sees('Say who came.');
     await member.fill('assignment.answer', 'Five friends came.');
     await member.press('assignment.resubmit');
     await member.sees(member.t('assignment.status.submitted'));
-    await owner.page.goto(`${app}/staff/grading`);
     await owner.page.getByText('عبد الله').first().click();
     await owner.press('grading.graded.send');
     await owner.sees(owner.t('grading.graded.done'));
 
-    await member.page.reload();
     await member.press('certificate.open');
     const [picture] = await Promise.all([member.page.waitForEvent('download'), member.press('certificate.download')]);
     expect(picture.suggestedFilename()).toMatch(/Atelier.*\.png$/);
@@ -137,5 +138,9 @@ for (const [ownerLanguage, memberLanguage] of [
     await member.control('radio', 'review.stars', { count: 5 }).click();
     await member.press('review.publish');
     await expect(member.control('button', 'review.edit')).toBeVisible();
+
+    await owner.control('link', 'shell.home').click();
+    await owner.sees(owner.t('home.today'));
+    await expect(owner.page.getByText(owner.t('home.steps'))).toBeHidden();
   });
 }

@@ -17,6 +17,6 @@ CREATE TABLE tasks (
   place bigint NOT NULL GENERATED ALWAYS AS (place_by_date(due_at, serial)) STORED
 );
 CREATE INDEX ON tasks (owner_id, done_at, id);
-CREATE INDEX ON tasks (owner_id, place) INCLUDE (due_at) WHERE done_at IS NULL;
+CREATE INDEX ON tasks (owner_id, place) WHERE done_at IS NULL;
 CREATE INDEX ON tasks (assigned_by, serial) WHERE assigned_by IS NOT NULL;
 CREATE UNIQUE INDEX ON tasks (assigned_by, owner_id, batch_id) WHERE assigned_by IS NOT NULL;

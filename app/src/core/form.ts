@@ -21,6 +21,10 @@ interface FormOptions<Values> {
   draft?: string;
   /** Throw an ApiError to show it by its fields, or above the button. */
   submit: (values: Values) => Promise<unknown>;
+  /** Runs once the screen shows what was sent. */
+  onShown?: () => void;
+  /** True while a value is still on its way, and sending would leave it behind. */
+  isWaiting?: boolean;
 }
 
 const isPassword = (name: string) => /password$/i.test(name);
@@ -44,6 +48,8 @@ export function useForm<Values extends object>({
   limits = {},
   draft: draftName,
   submit,
+  onShown,
+  isWaiting = false,
 }: FormOptions<Values>) {
   const draft = useDraft<Values>(draftName);
   const values = { ...initial, ...draft.value };
@@ -68,7 +74,7 @@ export function useForm<Values extends object>({
   }
 
   async function run() {
-    if (isInFlight.current) return;
+    if (isInFlight.current || isWaiting) return;
     isInFlight.current = true;
     setIsSending(true);
     setFailure(undefined);
@@ -80,6 +86,7 @@ export function useForm<Values extends object>({
       draft.forgetSaved();
       await refreshScreen();
       draft.discard();
+      onShown?.();
     } catch (error) {
       // The other person's version is then at hand, to compare with or to go back to.
       if (hasCode(error, 'edited_meanwhile')) await refreshScreen();
@@ -100,6 +107,7 @@ export function useForm<Values extends object>({
     errorOf,
     send,
     isSending,
+    isWaiting,
     failure,
     error: failure ? describeError(failure) : undefined,
     isChanged: draft.value !== undefined,

@@ -42,14 +42,13 @@ function forgetItem({ id }: { id: string }) {
   forgetElsewhere({ id });
 }
 
-function forgetPerson({ id }: { id: string }) {
+function forgetEverywhere({ id }: { id: string }) {
   forgetItem({ id });
-  // Some replies, such as notifications, name people without their id.
+  // Some replies, such as notifications, speak of people and posts without their id.
   void forgetOtherPeople();
 }
 
-const forgetTarget = ({ targetType, targetId: id }: ReportInput | DecisionInput) =>
-  targetType === 'profile' ? forgetPerson({ id }) : forgetItem({ id });
+const forgetTarget = ({ targetId: id }: ReportInput | DecisionInput) => forgetEverywhere({ id });
 
 function afterDecision({ body }: Input<'decide'>) {
   const isAboutAuthor = body.action === 'suspend' || body.action === 'hide_all';
@@ -60,7 +59,7 @@ function afterDecision({ body }: Input<'decide'>) {
 }
 
 const afterWrite: { [Id in OperationId]?: (input: Input<Id>) => void } = {
-  block: forgetPerson,
+  block: forgetEverywhere,
   changeSponsor: forgetElsewhere,
   report: ({ body }) => forgetTarget(body),
   decide: afterDecision,

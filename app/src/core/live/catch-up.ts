@@ -3,7 +3,24 @@ import { queryClient } from '../cache';
 
 export const threadReads: OperationId[] = ['getConversation', 'listMessages'];
 export const messageReads: OperationId[] = ['getBadges', 'listConversations'];
-export const notificationReads: OperationId[] = ['getBadges', 'listNotifications', 'getHome', 'listCases', 'listTasks'];
+/** With the screens that a notification can be about, since its reader may be waiting on one. */
+export const notificationReads: OperationId[] = [
+  'getBadges',
+  'listNotifications',
+  'getHome',
+  'listTasks',
+  'getLesson',
+  'getCourse',
+  'listRecommendations',
+  'getPost',
+  'listComments',
+  'getEvent',
+  'getMyTeam',
+  'listAttention',
+  'listApplicants',
+  'listSubmissions',
+  'listCases',
+];
 
 const stale = new Set<unknown>();
 let running: Promise<void> | undefined;

@@ -8,7 +8,7 @@ import { useI18n } from '../i18n';
 import { useIsOnline } from '../queries';
 
 interface SubmitProps {
-  form: { send: () => void; isSending: boolean; error: string | undefined };
+  form: { send: () => void; isSending: boolean; isWaiting?: boolean; error: string | undefined };
   label: string;
   kind?: 'primary' | 'danger';
   disabled?: boolean;
@@ -20,7 +20,13 @@ export function Submit({ form, label, kind, disabled }: SubmitProps) {
   return (
     <View className="gap-2">
       {form.error ? <Notice tone="danger" text={form.error} /> : null}
-      <Button kind={kind} label={label} onPress={form.send} busy={form.isSending} disabled={!isOnline || disabled} />
+      <Button
+        kind={kind}
+        label={label}
+        onPress={form.send}
+        busy={form.isSending}
+        disabled={!isOnline || form.isWaiting || disabled}
+      />
       {!isOnline && (
         <Text role="status" variant="small" tone="muted" center>
           {t('common.offline')}

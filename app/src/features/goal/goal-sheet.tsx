@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ApiError, call, type Goal, limits } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
-import { refreshScreen, useIsOnline, useWrite } from '@/core/queries';
+import { useIsOnline, useWrite } from '@/core/queries';
 import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
@@ -44,11 +44,11 @@ export function GoalSheet({ goal, onClose }: { goal?: Goal; onClose: () => void 
     draft: `goal/${goal?.id ?? 'new'}`,
     async submit(typed) {
       const body = read(typed);
-      // The card shows the change before the sheet closes, since the next edit starts from the card.
-      if (goal) await call('updateGoal', { id: goal.id, body }).then(refreshScreen);
+      if (goal) await call('updateGoal', { id: goal.id, body });
       else await withId(body, (id) => call('createGoal', { body: { id, ...body } }));
-      onClose();
     },
+    // The card shows the change before the sheet closes, since the next edit starts from the card.
+    onShown: onClose,
   });
   const restore = useWrite((deleted: Goal) => call('createGoal', { body: deleted }));
   const remove = useWrite(

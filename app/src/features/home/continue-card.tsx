@@ -43,7 +43,10 @@ export function ContinueCard({ course, hasFinishedOne }: { course?: CurrentCours
 
 function NothingToContinue({ hasFinishedOne }: { hasFinishedOne: boolean }) {
   const { t } = useI18n();
-  const isStaff = useMe()?.role === 'staff';
+  const me = useMe();
+  // The owner's first steps say it.
+  if (me?.isOwner && !hasFinishedOne) return null;
+  const isStaff = me?.role === 'staff';
   const browse = { label: t('home.browse'), onPress: () => router.navigate('/courses') };
   const manage = { label: t('home.manageCourses'), onPress: () => router.push('/staff/courses') };
   return (

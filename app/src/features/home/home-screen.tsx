@@ -17,6 +17,7 @@ import { Text } from '@/ui/text';
 import { cx, useIsWide } from '@/ui/theme';
 
 import { ContinueCard } from './continue-card';
+import { FirstSteps } from './first-steps';
 import { LevelCard } from './level-card';
 import { Recommended } from './recommended';
 import { StaffQueues } from './staff-queues';
@@ -39,6 +40,7 @@ export function HomeScreen() {
         {(home) => (
           <View className={cx('gap-4', isWide && 'flex-row items-start gap-6')}>
             <View className={cx('gap-4', isWide && 'w-1/2')}>
+              {me?.isOwner && <FirstSteps home={home} />}
               <ContinueCard course={home.currentCourse} hasFinishedOne={home.certificates.length > 0} />
               <Recommended recommendations={home.recommendations} />
               {isWide && <Achievements home={home} />}

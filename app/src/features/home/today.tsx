@@ -38,7 +38,7 @@ export function Today({ home: { tasks, contacts, attention } }: { home: Home }) 
         {tasks.items.length === 0 && (
           <Card>
             <Text variant="small" tone="muted">
-              {t('home.noTaskDue')}
+              {t('home.noOpenTask')}
             </Text>
           </Card>
         )}

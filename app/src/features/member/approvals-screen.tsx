@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -61,7 +62,13 @@ export function ApprovalsScreen() {
             )}
           </View>
         }
-        empty={<EmptyState icon={UserCheck} text={t('approvals.empty')} />}
+        empty={
+          <EmptyState
+            icon={UserCheck}
+            text={t('approvals.empty')}
+            action={{ label: t('home.steps.invite'), onPress: () => router.navigate('/team') }}
+          />
+        }
         renderItem={(applicant) => (
           <ApplicantCard
             applicant={applicant}

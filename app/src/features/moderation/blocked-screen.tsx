@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 
 import { useI18n } from '@/core/i18n';
@@ -22,7 +23,13 @@ export function BlockedScreen() {
       title={t('safety.blockedMembers')}
       back="/settings"
       pages={usePages('listBlocks', {})}
-      empty={<EmptyState icon={Ban} text={t('safety.blockedMembers.empty')} />}
+      empty={
+        <EmptyState
+          icon={Ban}
+          text={t('safety.blockedMembers.empty')}
+          action={{ label: t('safety.seeMembers'), onPress: () => router.navigate('/community/members') }}
+        />
+      }
       renderItem={(person) => (
         <Card flush>
           <ListRow

@@ -4,7 +4,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Shield from 'lucide-react-native/icons/shield';
 
 import { call, type Person } from '@/core/api';
-import { forgetOtherPeople } from '@/core/cache';
 import { isolate, useI18n } from '@/core/i18n';
 import { useWrite } from '@/core/queries';
 import { useMe } from '@/core/session/me';
@@ -83,7 +82,6 @@ export function SafetySheets() {
   const close = () => setOpened(null);
 
   function finish(isGone: boolean) {
-    void forgetOtherPeople();
     close();
     if (isGone) target.onGone?.();
   }

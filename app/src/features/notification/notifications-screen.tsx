@@ -49,7 +49,13 @@ export function NotificationsScreen() {
           />
         )
       }
-      empty={<EmptyState icon={Bell} text={t('notification.empty')} />}
+      empty={
+        <EmptyState
+          icon={Bell}
+          text={t('notification.empty')}
+          action={{ label: t('home.browse'), onPress: () => router.navigate('/courses') }}
+        />
+      }
       renderItem={(notification) => (
         <Card flush onPress={() => open(notification)} className="flex-row items-center gap-3 p-3">
           <View

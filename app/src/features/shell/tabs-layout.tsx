@@ -35,9 +35,14 @@ function TabBar() {
             <Pressable
               aria-current={isCurrent && 'page'}
               accessibilityState={{ selected: isCurrent }}
-              className="min-w-14 shrink grow items-center gap-0.5 py-2 active:opacity-70"
+              className="shrink grow items-center gap-0.5 py-2 active:opacity-70"
             >
-              <View className={cx('h-8 w-14 items-center justify-center rounded-full', isCurrent && 'bg-accent-soft')}>
+              <View
+                className={cx(
+                  'h-8 w-11 items-center justify-center rounded-full min-[360px]:w-14',
+                  isCurrent && 'bg-accent-soft',
+                )}
+              >
                 <Icon icon={tab.icon} size={22} tone={tone} />
               </View>
               <Text variant="caption" tone={tone} center maxFontSizeMultiplier={1.2}>

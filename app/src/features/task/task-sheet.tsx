@@ -4,7 +4,7 @@ import { call, limits, type Task } from '@/core/api';
 import { useForm } from '@/core/form';
 import { useI18n } from '@/core/i18n';
 import { optional } from '@/core/optional';
-import { refreshScreen, useIsOnline } from '@/core/queries';
+import { useIsOnline } from '@/core/queries';
 import { DiscardChanges } from '@/core/screens/discard-changes';
 import { Submit } from '@/core/screens/submit';
 import { useSendId } from '@/core/send-id';
@@ -31,11 +31,11 @@ export function TaskSheet({ task, onClose, onSaved, onDelete }: TaskSheetProps) 
     draft: `task/${task?.id ?? 'new'}`,
     async submit({ title, dueAt }) {
       const body = { title, dueAt: optional(dueAt) };
-      // The row shows the change before the sheet closes, since an Undo restores what the row holds.
-      if (task) await call('updateTask', { id: task.id, body }).then(refreshScreen);
+      if (task) await call('updateTask', { id: task.id, body });
       else await withId(body, (id) => call('createTask', { body: { id, ...body } }));
-      onSaved();
     },
+    // The row shows the change before the sheet closes, since an Undo restores what the row holds.
+    onShown: onSaved,
   });
   return (
     <Sheet isOpen title={t(task ? 'task.edit' : 'task.add')} onClose={onClose}>

@@ -47,7 +47,7 @@ type Home struct {
 	CurrentCourse   *course.CurrentCourse     `json:"currentCourse,omitzero" doc:"The unfinished course last worked on, or else a first one to start. Absent when none is left."`
 	Certificates    []course.Certificate      `json:"certificates" doc:"The latest few."`
 	NextEvent       *calendar.CalendarEvent   `json:"nextEvent,omitzero"`
-	Tasks           task.DueTasks             `json:"tasks"`
+	Tasks           task.OpenTasks            `json:"tasks"`
 	Contacts        contact.DueContacts       `json:"contacts"`
 	Attention       page.Page[team.Attention] `json:"attention" doc:"The most urgent few."`
 	Recommendations []team.Recommendation     `json:"recommendations"`
@@ -76,7 +76,7 @@ func (s *Service) getHome(ctx context.Context, caller api.Caller, in *team.OnDay
 	if err != nil {
 		return home, err
 	}
-	if home.Tasks, err = s.deps.Tasks.Due(ctx, caller.ProfileID, today, rowsToday); err != nil {
+	if home.Tasks, err = s.deps.Tasks.Next(ctx, caller.ProfileID, rowsToday); err != nil {
 		return home, err
 	}
 	if home.Contacts, err = s.deps.Contacts.Due(ctx, caller.ProfileID, today, rowsToday); err != nil {

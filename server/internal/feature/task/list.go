@@ -8,6 +8,7 @@ import (
 
 	"ttc/internal/feature/task/store"
 	"ttc/internal/platform/api"
+	"ttc/internal/platform/db"
 	"ttc/internal/platform/page"
 )
 
@@ -16,11 +17,10 @@ type listRequest struct {
 	Done bool `query:"done"`
 }
 
-// DueTasks is a member's day.
-type DueTasks struct {
-	Items     []Task `json:"items" doc:"The first of those due today or before."`
-	DueCount  int    `json:"dueCount"`
-	OpenCount int    `json:"openCount" doc:"With later and undated ones."`
+// OpenTasks is what a member has to do next.
+type OpenTasks struct {
+	Items     []Task `json:"items" doc:"The first few, by due date."`
+	OpenCount int64  `json:"openCount"`
 }
 
 func (s *Service) listedTask(row store.ListOpenRow) Task {
@@ -56,18 +56,12 @@ func (s *Service) listDone(ctx context.Context, ownerID uuid.UUID, in page.Reque
 	}), err
 }
 
-// Due gives the first open tasks that are due by the member's own today, the most overdue first.
-func (s *Service) Due(ctx context.Context, profileID uuid.UUID, today api.Date, limit int32) (DueTasks, error) {
-	counts, err := s.queries.CountOpen(ctx, store.CountOpenParams{OwnerID: profileID, Today: today.Column()})
-	due := DueTasks{Items: []Task{}, DueCount: int(counts.Due), OpenCount: int(counts.Open)}
-	if err != nil || counts.Due == 0 {
-		return due, err
-	}
+// Next gives the first open tasks, the most overdue first and the undated last.
+func (s *Service) Next(ctx context.Context, profileID uuid.UUID, limit int32) (OpenTasks, error) {
 	rows, err := s.queries.ListOpen(ctx, store.ListOpenParams{OwnerID: profileID, AfterPlace: math.MinInt64, RowLimit: limit})
-	for _, row := range rows {
-		if task := s.listedTask(row); task.DueAt != "" && task.DueAt <= today {
-			due.Items = append(due.Items, task)
-		}
+	open := OpenTasks{db.Convert(rows, s.listedTask), int64(len(rows))}
+	if err == nil && len(rows) == int(limit) {
+		open.OpenCount, err = s.queries.CountOpen(ctx, profileID)
 	}
-	return due, err
+	return open, err
 }

@@ -182,7 +182,7 @@ func TestABlockedAssignerIsNamelessAndADeletedOneLeavesTheTask(t *testing.T) {
 	me.Delete("/tasks/" + left[0].ID.String()).OK()
 }
 
-func TestDue(t *testing.T) {
+func TestNextListsOpenTasksByDueDate(t *testing.T) {
 	t.Parallel()
 	env := apptest.New(t)
 	me := env.Member()
@@ -191,10 +191,10 @@ func TestDue(t *testing.T) {
 	add(me, "Tomorrow", "2027-03-11")
 	add(me, "Undated", "")
 	me.Put(add(me, "Done", "2027-03-02")+"/done", JSON{"done": true}).OK()
-	for limit, expected := range map[int32][]string{1: {"Overdue"}, 5: {"Overdue", "Today"}} {
-		due, err := env.Tasks.Due(t.Context(), me.ID, "2027-03-10", limit)
+	for limit, expected := range map[int32][]string{1: {"Overdue"}, 5: {"Overdue", "Today", "Tomorrow", "Undated"}} {
+		open, err := env.Tasks.Next(t.Context(), me.ID, limit)
 		require.NoError(t, err)
-		require.Equal(t, expected, titles(due.Items))
-		require.Equal(t, []int{2, 4}, []int{due.DueCount, due.OpenCount})
+		require.Equal(t, expected, titles(open.Items))
+		require.EqualValues(t, 4, open.OpenCount)
 	}
 }

@@ -3,15 +3,15 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { type AssignmentImage, choosePhotos, limits } from '@/core/api';
-import { describeError, useI18n } from '@/core/i18n';
+import { type AssignmentImage, limits } from '@/core/api';
+import { useI18n } from '@/core/i18n';
+import type { PhotoChoice } from '@/core/photo-choice';
 import { currentUri } from '@/platform/files';
 import type { LocalFile } from '@/platform/local-file';
 import { Button, IconButton } from '@/ui/button';
 import { FieldBox } from '@/ui/field-box';
 import { Picture } from '@/ui/picture';
 import { PictureViewer } from '@/ui/picture-viewer';
-import { showToast } from '@/ui/toast';
 
 /** A photo still on the device, or the key of one already handed in. */
 export type Photo = LocalFile | string;
@@ -22,29 +22,21 @@ interface Props {
   images: AssignmentImage[];
   error?: string;
   /** Without it the photos can only be looked at. */
-  onChange?: (photos: Photo[]) => void;
+  editing?: PhotoChoice & { onChange: (photos: Photo[]) => void };
 }
 
 const { max } = limits.AssignmentAnswer.imageKeys;
 
-export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
+export function AssignmentPhotos({ photos, images, error, editing }: Props) {
   const { t } = useI18n();
   const [enlarged, setEnlarged] = useState<Photo>();
-  const [isReading, setIsReading] = useState(false);
 
   const linkOf = (photo: Photo, size: 'url' | 'thumbnailUrl') =>
     typeof photo === 'string' ? images.find(({ key }) => key === photo)?.[size] : currentUri(photo);
 
   async function add() {
-    setIsReading(true);
-    try {
-      const chosen = await choosePhotos(max - photos.length);
-      if (chosen.length > 0) onChange?.([...photos, ...chosen]);
-    } catch (failure) {
-      showToast(describeError(failure), 'danger');
-    } finally {
-      setIsReading(false);
-    }
+    const chosen = await editing?.choose(max - photos.length);
+    if (chosen?.length) editing?.onChange([...photos, ...chosen]);
   }
 
   return (
@@ -61,13 +53,13 @@ export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
               >
                 <Picture url={linkOf(photo, 'thumbnailUrl')} className="aspect-square w-full rounded-md" />
               </Pressable>
-              {onChange && (
+              {editing && (
                 <View className="absolute end-1 top-1 rounded-full bg-surface">
                   <IconButton
                     icon={X}
                     label={t('assignment.removePhoto', { order: index + 1 })}
-                    disabled={isReading}
-                    onPress={() => onChange(photos.filter((_, other) => other !== index))}
+                    disabled={editing.isReading}
+                    onPress={() => editing.onChange(photos.filter((_, other) => other !== index))}
                   />
                 </View>
               )}
@@ -76,12 +68,12 @@ export function AssignmentPhotos({ photos, images, error, onChange }: Props) {
         </View>
       )}
 
-      {onChange && photos.length < max && (
+      {editing && photos.length < max && (
         <Button
           kind="secondary"
           icon={ImagePlus}
           label={t('assignment.addPhotos', { max })}
-          busy={isReading}
+          busy={editing.isReading}
           onPress={() => void add()}
         />
       )}

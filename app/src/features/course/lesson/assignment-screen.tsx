@@ -80,7 +80,7 @@ function AssignmentForm({ lesson, instructions }: { lesson: Lesson; instructions
             photos={form.values.photos}
             images={images}
             error={form.values.photos.map((_, index) => form.errorOf(`imageKeys.${index}`)).find(Boolean)}
-            onChange={form.isSending ? undefined : (photos) => form.set('photos', photos)}
+            editing={form.photoEditing}
           />
           {isWaiting && (
             <Button

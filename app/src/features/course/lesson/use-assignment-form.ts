@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { call, hasCode, type Lesson, limits, upload } from '@/core/api';
 import { useForm } from '@/core/form';
+import { usePhotoChoice } from '@/core/photo-choice';
 import { refreshScreen, setRead } from '@/core/queries';
 import { useSendId } from '@/core/send-id';
 
@@ -9,6 +10,7 @@ import type { Photo } from './assignment-photos';
 
 export function useAssignmentForm({ id, assignment }: Lesson, onSent: () => void) {
   const withId = useSendId();
+  const choice = usePhotoChoice();
   // A retry sends only the photos that didn't get through.
   const uploaded = useRef(new Map<string, string>());
   const [sentShares, setSentShares] = useState<Record<string, number>>({});
@@ -25,6 +27,7 @@ export function useAssignmentForm({ id, assignment }: Lesson, onSent: () => void
     initial: { text: assignment?.text ?? '', photos: assignment?.imageKeys ?? [] },
     limits: limits.AssignmentAnswer,
     draft: `assignment/${id}`,
+    isWaiting: choice.isReading,
     async submit({ text, photos }) {
       const body = { text, imageKeys: await Promise.all(photos.map(keyOf)) };
       try {
@@ -45,6 +48,7 @@ export function useAssignmentForm({ id, assignment }: Lesson, onSent: () => void
   const isUploading = form.isSending && shares.length > 0;
   return {
     ...form,
+    photoEditing: form.isSending ? undefined : { ...choice, onChange: (photos: Photo[]) => form.set('photos', photos) },
     uploadPercent: isUploading ? (100 * shares.reduce((sum, share) => sum + share)) / shares.length : undefined,
   };
 }

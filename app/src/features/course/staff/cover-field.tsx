@@ -43,6 +43,7 @@ export function CoverField({ upload, value, saved, error, onRemove }: Props) {
             className="flex-1"
             icon={Upload}
             label={t(value ? 'editor.upload.replace' : 'editor.cover.choose')}
+            busy={upload.isReading}
             onPress={upload.start}
           />
           {value !== '' && <IconButton icon={Trash} label={t('editor.cover.remove')} onPress={onRemove} />}

@@ -54,12 +54,20 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
     >
       <Columns
         first={
+          <Card className="gap-4">
+            <Field label={t('editor.title')} {...form.field('title')} />
+            <MarkdownField {...form.field('body')} />
+          </Card>
+        }
+        second={
           <>
-            <Card className="gap-4">
-              <Field label={t('editor.title')} {...form.field('title')} />
-              <MarkdownField {...form.field('body')} />
-            </Card>
             <LessonVideoEditor lessonId={id} />
+            <QuizEditor
+              questions={form.values.questions}
+              onChange={(next) => form.set('questions', next)}
+              errorOf={form.errorOf}
+              readOnly={form.isSending}
+            />
             <Card className="gap-3">
               <Text variant="heading">{t('editor.assignment')}</Text>
               <Field
@@ -71,14 +79,6 @@ function LessonEditor({ lesson }: { lesson: StaffLesson }) {
               />
             </Card>
           </>
-        }
-        second={
-          <QuizEditor
-            questions={form.values.questions}
-            onChange={(next) => form.set('questions', next)}
-            errorOf={form.errorOf}
-            readOnly={form.isSending}
-          />
         }
       />
     </Screen>

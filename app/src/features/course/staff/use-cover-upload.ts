@@ -1,13 +1,15 @@
 import { usePreventRemove } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import { choosePhotos, upload } from '@/core/api';
+import { upload } from '@/core/api';
 import { describeError, useI18n } from '@/core/i18n';
+import { usePhotoChoice } from '@/core/photo-choice';
 import { confirm } from '@/ui/confirm';
 
 /** Picks a cover and sends it at once, so that a draft need only hold its key. */
 export function useCoverUpload(onSent: (key: string) => void) {
   const { t } = useI18n();
+  const { choose, isReading } = usePhotoChoice();
   const [percent, setPercent] = useState<number>();
   const [sent, setSent] = useState<{ key: string; uri: string }>();
   const [failure, setFailure] = useState<unknown>();
@@ -27,7 +29,7 @@ export function useCoverUpload(onSent: (key: string) => void) {
     const controller = new AbortController();
     setFailure(undefined);
     try {
-      const [file] = await choosePhotos(1);
+      const [file] = await choose(1);
       if (!file) return;
       transfer.current = controller;
       setPercent(0);
@@ -48,7 +50,8 @@ export function useCoverUpload(onSent: (key: string) => void) {
   return {
     percent,
     sent,
-    isRunning: percent !== undefined,
+    isReading,
+    isRunning: isReading || percent !== undefined,
     error: failure ? describeError(failure) : undefined,
     start: () => void run(),
     cancel: () => transfer.current?.abort(),

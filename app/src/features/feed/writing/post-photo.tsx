@@ -3,14 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { choosePhotos, hasCode, upload } from '@/core/api';
-import { describeError, useI18n } from '@/core/i18n';
+import { hasCode, upload } from '@/core/api';
+import { useI18n } from '@/core/i18n';
+import type { PhotoChoice } from '@/core/photo-choice';
 import { currentUri } from '@/platform/files';
 import type { LocalFile } from '@/platform/local-file';
 import { Button, IconButton } from '@/ui/button';
 import { Picture } from '@/ui/picture';
 import { ProgressBar } from '@/ui/progress';
-import { showToast } from '@/ui/toast';
 
 /** A photo on this device, the one that the post already has, or none. */
 export type Photo = LocalFile | 'kept' | 'none';
@@ -45,31 +45,24 @@ export function usePhotoUpload() {
 
 interface PostPhotoProps {
   photo: Photo;
+  choice: PhotoChoice;
   keptUrl?: string;
   progress: number | undefined;
   disabled: boolean;
   onChange: (photo: Photo) => void;
 }
 
-export function PostPhoto({ photo, keptUrl, progress, disabled, onChange }: PostPhotoProps) {
+export function PostPhoto({ photo, choice, keptUrl, progress, disabled, onChange }: PostPhotoProps) {
   const { t } = useI18n();
-  const [isReading, setIsReading] = useState(false);
 
   async function choose() {
-    setIsReading(true);
-    try {
-      const [chosen] = await choosePhotos(1);
-      if (chosen) onChange(chosen);
-    } catch (failure) {
-      showToast(describeError(failure), 'danger');
-    } finally {
-      setIsReading(false);
-    }
+    const [chosen] = await choice.choose(1);
+    if (chosen) onChange(chosen);
   }
 
   if (photo === 'none') {
     const adding = { label: t('feed.addPhoto'), onPress: () => void choose() };
-    return <Button kind="secondary" icon={ImagePlus} busy={isReading} disabled={disabled} {...adding} />;
+    return <Button kind="secondary" icon={ImagePlus} busy={choice.isReading} disabled={disabled} {...adding} />;
   }
   return (
     <View className="gap-2">

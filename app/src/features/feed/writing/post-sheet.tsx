@@ -1,5 +1,6 @@
 import { call, limits, type Post } from '@/core/api';
 import { useI18n } from '@/core/i18n';
+import { usePhotoChoice } from '@/core/photo-choice';
 import { useSendId } from '@/core/send-id';
 import { useMe } from '@/core/session/me';
 import { Choice } from '@/ui/choice';
@@ -23,6 +24,7 @@ export function PostSheet({ post, isOpen = true, onClose, onSent }: PostSheetPro
   const isStaff = useMe()?.role === 'staff';
   const withId = useSendId();
   const { sendWith, progress } = usePhotoUpload();
+  const choice = usePhotoChoice();
   const writing = useWriting<Words & { photo: Photo; pinned: boolean }>({
     initial: {
       text: post?.text ?? '',
@@ -32,6 +34,7 @@ export function PostSheet({ post, isOpen = true, onClose, onSent }: PostSheetPro
     },
     limits: limits.NewPost,
     draft: `post/${post?.id ?? 'new'}`,
+    isWaiting: choice.isReading,
     async submit(body, values) {
       const pinned = isStaff && values.pinned;
       await sendWith(values.photo, (imageKey) =>
@@ -50,6 +53,7 @@ export function PostSheet({ post, isOpen = true, onClose, onSent }: PostSheetPro
       <WritingField writing={writing} label={t('feed.post.text')} rows={5} autoFocus />
       <PostPhoto
         photo={photo}
+        choice={choice}
         keptUrl={post?.imageUrl}
         progress={progress}
         disabled={writing.isSending}

@@ -27,7 +27,7 @@ export function SendWriting({ writing, label }: { writing: Writing; label: strin
         <Button
           kind="secondary"
           label={t('feed.sendAnyway')}
-          disabled={!isOnline}
+          disabled={!isOnline || writing.isWaiting}
           onPress={writing.sendAnyway}
           className="grow"
         />

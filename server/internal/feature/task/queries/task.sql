@@ -19,7 +19,7 @@ WHERE t.owner_id = @owner_id AND t.done_at IS NOT NULL AND (t.done_at, t.id) < (
 ORDER BY t.done_at DESC, t.id DESC LIMIT @row_limit;
 
 -- name: CountOpen :one
-SELECT count(*) AS open, count(*) FILTER (WHERE due_at <= @today) AS due FROM tasks WHERE owner_id = @owner_id AND done_at IS NULL;
+SELECT count(*) FROM tasks WHERE owner_id = @owner_id AND done_at IS NULL;
 
 -- name: Update :one
 UPDATE tasks SET title = @title, due_at = @due_at WHERE id = @id AND owner_id = @owner_id AND assigned_by IS NULL RETURNING *;
