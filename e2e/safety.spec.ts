@@ -79,6 +79,7 @@ test('staff deal with a report, undo it, suspend, and edit the rules and the wor
   await field(staffPage, 'Reason').fill('Again');
   await button(staffPage, 'Apply').click();
   await expect(authorPage).toHaveURL(/welcome/);
+  await expect(shown(authorPage, /^Your account is suspended/)).toBeVisible();
 
   await staffPage.getByRole('link', { name: 'Rules and word list' }).click();
   await field(staffPage, 'Team rules').fill('## Be kind');

@@ -71,6 +71,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (account_id);
 
+-- The sessions that a suspension ended, so that their devices can be told why. They open nothing.
+CREATE TABLE suspended_sessions (
+  family_hash bytea PRIMARY KEY,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE
+);
+CREATE INDEX ON suspended_sessions (account_id);
+
 CREATE TABLE team (
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
   name text NOT NULL,

@@ -4,6 +4,7 @@ import { versionHeaders } from '@/platform/release';
 import { serverUrl } from '@/platform/server';
 
 import { checkConnection, noteAnswer, probeMs } from '../connection';
+import { languageAtom } from '../i18n/language';
 import { ApiError } from './errors';
 import { operations } from './operations.gen';
 import type { Operations } from './types.gen';
@@ -71,7 +72,11 @@ export async function send<Id extends OperationId>(
 ): Promise<Output<Id>> {
   const operation: { method: string; path: string; output?: string; file?: 'sent' | 'received' } = operations[id];
   const { body, ...params } = input as { body?: unknown };
-  const headers: Record<string, string> = { Accept: 'application/json', ...versionHeaders };
+  const headers: Record<string, string> = {
+    Accept: 'application/json',
+    'Accept-Language': getDefaultStore().get(languageAtom),
+    ...versionHeaders,
+  };
   const isFile = operation.file === 'sent';
   const content = isFile ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body);
   if (body) headers['Content-Type'] = isFile ? 'application/octet-stream' : 'application/json';

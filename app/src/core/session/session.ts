@@ -20,8 +20,10 @@ const store = getDefaultStore();
 /** The profile id of whoever is signed in on this device. Null until the first unlock too. */
 export const accountAtom = atom<string | null>(null);
 
-/** True when the sign-in ended without the person asking, so that Welcome can say so. */
-export const wasSignedOutAtom = atom(false);
+type EndReason = 'unauthorized' | 'suspended';
+
+/** Why the sign-in ended without the person asking, so that Welcome can say so. */
+export const endReasonAtom = atom<EndReason | null>(null);
 
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
@@ -57,7 +59,7 @@ export async function unlock(prompt?: Prompt) {
     if (profileId !== store.get(accountAtom)) await forgetLooseFiles(profileId);
     await switchTo(profileId);
     store.set(isLockedAtom, false);
-  } else await endUnasked();
+  } else await endUnasked('unauthorized');
   return true;
 }
 
@@ -97,7 +99,7 @@ export async function beginSession(tokens: Tokens) {
     store.set(hasLockAtom, false);
   }
   await credentials.keep(tokens.refreshToken);
-  store.set(wasSignedOutAtom, false);
+  store.set(endReasonAtom, null);
   await remember(tokens.profileId, tokens.accessToken);
   store.set(isLockedAtom, false);
   void sendSignOut();
@@ -128,8 +130,8 @@ export async function signOut() {
   await sendSignOut();
 }
 
-async function endUnasked() {
-  store.set(wasSignedOutAtom, true);
+async function endUnasked(reason: EndReason) {
+  store.set(endReasonAtom, reason);
   await wipe();
   void sendSignOut();
 }
@@ -163,15 +165,17 @@ async function refresh() {
   const ended = new ApiError({ code: 'unauthorized' }, 401);
   const body = await credentials.proof();
   if (!account || !body) throw ended;
-  const tokens = await send('refresh', { body }).catch((error: unknown) => {
+  const tokens = await send('refresh', { body }).catch((error: unknown): EndReason => {
+    if (hasCode(error, 'suspended')) return 'suspended';
     // Only a refusal ends the sign-in, never a time-out or a server fault.
     if (!hasCode(error, 'unauthorized')) throw error;
+    return 'unauthorized';
   });
   // The person may have signed out, or in anew, while the reply was on its way.
   if (store.get(accountAtom) !== account || (await credentials.proof())?.refreshToken !== body.refreshToken)
     throw ended;
-  if (!tokens) {
-    await endUnasked();
+  if (typeof tokens === 'string') {
+    await endUnasked(tokens);
     throw ended;
   }
   if (tokens.profileId !== account) {

@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import { useI18n } from '@/core/i18n';
 import { useTeam } from '@/core/session/me';
-import { wasSignedOutAtom } from '@/core/session/session';
+import { endReasonAtom } from '@/core/session/session';
 import { useTeamHeader } from '@/features/member';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -22,7 +22,7 @@ export function WelcomeScreen() {
   const { t } = useI18n();
   const team = useTeam();
   const isWide = useIsWide();
-  const wasSignedOut = useAtomValue(wasSignedOutAtom);
+  const endReason = useAtomValue(endReasonAtom);
   return (
     <SignedOutScreen {...useTeamHeader()}>
       {isWide ? (
@@ -35,7 +35,7 @@ export function WelcomeScreen() {
           </Text>
         </>
       )}
-      {wasSignedOut && <Notice tone="accent" text={t('error.unauthorized')} />}
+      {endReason && <Notice tone="accent" text={t(`error.${endReason}`)} />}
       {team?.ready === false && <Notice tone="accent" text={t('auth.noTeam')} />}
       <Button label={t('auth.join')} onPress={() => router.push('/sign-up')} />
       <Button kind="secondary" label={t('auth.signIn')} onPress={() => router.push('/sign-in')} />

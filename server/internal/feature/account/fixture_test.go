@@ -168,6 +168,7 @@ func (l *life) administer() {
 
 	// States that need a mail server, or that would hide the rest of this life.
 	l.Exec("INSERT INTO letters (account_id, kind, recipient, due_at) SELECT id, 'reset', email, now() FROM accounts WHERE email = $1", leaverEmail)
+	l.Exec("INSERT INTO suspended_sessions SELECT 'family', id FROM accounts WHERE email = $1", leaverEmail)
 	l.Exec("UPDATE invitations SET sponsor_id = $1 WHERE email = 'invited@x.example'", l.leaver.ID)
 	l.Exec("INSERT INTO swept_items VALUES ($1, 'post', $2)", l.leaver.ID, l.items[0])
 	l.Exec("INSERT INTO conversations (id, member_a, member_b, last_message_at) VALUES (gen_random_uuid(), $1, NULL, now()), (gen_random_uuid(), NULL, $1, now())", l.leaver.ID)

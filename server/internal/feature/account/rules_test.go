@@ -28,7 +28,7 @@ const (
 // references holds every foreign key to a profile, an account or a session.
 var references = map[string]rule{
 	"profiles.auth_uid": deleted, "profiles.sponsor_id": moved, "sessions.account_id": deleted,
-	"account_codes.account_id": deleted, "letters.account_id": deleted,
+	"suspended_sessions.account_id": deleted, "account_codes.account_id": deleted, "letters.account_id": deleted,
 	"issued_codes.profile_id": deleted, "issued_codes.issuer_id": nameless,
 	"uploads.owner_id":        nameless, // the sweep then erases all but the team's files
 	"point_events.profile_id": deleted, "point_scores.profile_id": deleted, "point_slots.profile_id": deleted,

@@ -42,6 +42,7 @@ type Service struct {
 	throttle                        *throttle.Throttle
 	callers                         *batch.Batcher[batch.All, *accessClaims, api.Caller]
 	accessKey, refreshKey, setUpKey keys.Key
+	verifier                        verifier
 	codeKey                         keys.Key
 	publicURL                       string
 	origins                         *http.CrossOriginProtection
@@ -58,6 +59,7 @@ func New(pool *pgxpool.Pool, clock clock.Clock, secret keys.Key, publicURL strin
 		accessKey: secret.For("access tokens"), refreshKey: secret.For("refresh tokens"), setUpKey: secret.For("set-up link"),
 		codeKey: secret.For("one-use codes"), publicURL: publicURL, origins: origins, settings: settings, members: members,
 	}
+	s.verifier.key = s.accessKey
 	s.callers = batch.New(s.findCallers)
 	return s
 }

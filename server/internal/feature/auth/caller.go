@@ -3,7 +3,6 @@ package auth
 import (
 	"context"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 
 	"ttc/internal/platform/api"
@@ -14,13 +13,11 @@ import (
 
 // Authenticate is the api.Authenticator. It reads the session and profile each time, so changes apply at once.
 func (s *Service) Authenticate(ctx context.Context, accessToken string) (api.Caller, error) {
-	var claims accessClaims
-	if _, err := jwt.ParseWithClaims(accessToken, &claims, func(*jwt.Token) (any, error) { return []byte(s.accessKey), nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.clock.Now),
-	); err != nil {
+	claims := s.verifier.claimsOf(accessToken, s.clock.Now())
+	if claims == nil {
 		return api.Caller{}, fault.Unauthorized
 	}
-	caller, err := s.callers.Do(ctx, batch.All{}, &claims)
+	caller, err := s.callers.Do(ctx, batch.All{}, claims)
 	if err == nil && caller.ProfileID == uuid.Nil {
 		err = fault.Unauthorized
 	}

@@ -37,6 +37,18 @@ SELECT asked.id::uuid FROM unnest(@session_ids::uuid[]) AS asked(id) WHERE NOT E
 -- name: DeleteSessionsOf :exec
 DELETE FROM sessions s USING profiles p WHERE p.id = @profile_id AND s.account_id = p.auth_uid;
 
+-- name: SuspendSessionsOf :exec
+WITH ended AS (DELETE FROM sessions s USING profiles p WHERE p.id = @profile_id AND s.account_id = p.auth_uid RETURNING s.family_hash, s.account_id)
+INSERT INTO suspended_sessions (family_hash, account_id) SELECT ended.family_hash, ended.account_id FROM ended;
+
+-- name: IsSuspended :one
+SELECT EXISTS (
+  SELECT FROM suspended_sessions s JOIN profiles p ON p.auth_uid = s.account_id WHERE s.family_hash = @family_hash AND p.status = 'suspended'
+);
+
+-- name: DeleteReinstatedSessions :exec
+DELETE FROM suspended_sessions s USING profiles p WHERE p.auth_uid = s.account_id AND p.status <> 'suspended';
+
 -- name: GetAccount :one
 SELECT a.id, a.email, p.id AS profile_id, p.display_name
 FROM profiles p JOIN accounts a ON a.id = p.auth_uid WHERE p.id = @profile_id;

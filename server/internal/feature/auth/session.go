@@ -1,11 +1,13 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
 	"encoding/base64"
 	"errors"
+	"net/http"
 	"slices"
 	"time"
 
@@ -26,6 +28,8 @@ const (
 	familyBytes = 16
 	secretBytes = sha256.Size
 )
+
+var errSuspended = fault.Define(http.StatusUnauthorized, "suspended")
 
 // Tokens are a device's sign-in.
 type Tokens struct {
@@ -85,14 +89,24 @@ func (s *Service) refresh(ctx context.Context, encoded string) (Tokens, error) {
 		Now: now, ExpiresAt: now.Add(idleLifetime),
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
-		if err = s.signOut(ctx, encoded); err == nil {
-			err = fault.Unauthorized
-		}
+		err = s.refuse(ctx, hashOf(token.family()))
 	}
 	if err != nil {
 		return Tokens{}, err
 	}
 	return s.issue(identity{accountID: session.AccountID, profileID: session.ProfileID}, session.ID, successor)
+}
+
+// refuse ends what may be left of a session, and says why its token no longer works.
+func (s *Service) refuse(ctx context.Context, familyHash []byte) error {
+	if err := s.queries.DeleteSession(ctx, familyHash); err != nil {
+		return err
+	}
+	isSuspended, err := s.queries.IsSuspended(ctx, familyHash)
+	if isSuspended {
+		return errSuspended
+	}
+	return cmp.Or[error](err, fault.Unauthorized)
 }
 
 func (s *Service) signOut(ctx context.Context, encoded string) error {
@@ -116,7 +130,9 @@ func (s *Service) issue(who identity, sessionID uuid.UUID, token refreshToken) (
 
 // Sweep forgets sessions and codes that have expired.
 func (s *Service) Sweep(ctx context.Context) error {
-	return errors.Join(s.queries.DeleteExpiredSessions(ctx, s.clock.Now()), s.queries.DeleteExpiredCodes(ctx, s.clock.Now()))
+	return errors.Join(
+		s.queries.DeleteExpiredSessions(ctx, s.clock.Now()), s.queries.DeleteReinstatedSessions(ctx), s.queries.DeleteExpiredCodes(ctx, s.clock.Now()),
+	)
 }
 
 // FindEnded picks out the sessions that are no longer an approved member's.
@@ -127,4 +143,9 @@ func (s *Service) FindEnded(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid
 // EndSessions signs a person out on every device.
 func (s *Service) EndSessions(ctx context.Context, tx pgx.Tx, profileID uuid.UUID) error {
 	return store.New(tx).DeleteSessionsOf(ctx, profileID)
+}
+
+// SuspendSessions is EndSessions, and tells each device of the suspension when it next asks.
+func (s *Service) SuspendSessions(ctx context.Context, tx pgx.Tx, profileID uuid.UUID) error {
+	return store.New(tx).SuspendSessionsOf(ctx, profileID)
 }

@@ -3,6 +3,7 @@ package feed
 import (
 	"context"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -11,7 +12,7 @@ import (
 	"ttc/internal/platform/page"
 )
 
-// commonPage is the feed of all who are kept from nothing and have nothing hidden. Only their likes differ.
+// commonPage is the feed of all who are kept from nothing on it and have nothing hidden there. Only their likes differ.
 type commonPage struct {
 	page.Page[Post]
 	likedIDs []uuid.UUID
@@ -37,9 +38,13 @@ func (s *Service) shareFirstPage(ctx context.Context, in page.Request, viewerIDs
 	if err != nil || len(asNobody.Items) == 0 {
 		return pages, err
 	}
+	var oldest time.Time // the last page reaches back to the beginning
+	if asNobody.NextCursor != "" {
+		oldest = asNobody.Items[len(asNobody.Items)-1].CreatedAt
+	}
 	viewers, err := s.queries.ListCommonViewers(ctx, store.ListCommonViewersParams{
 		ViewerIds: viewerIDs, PostIds: db.Convert(asNobody.Items, func(post Post) uuid.UUID { return post.ID }),
-		Oldest: asNobody.Items[len(asNobody.Items)-1].CreatedAt,
+		Oldest: oldest,
 	})
 	for _, viewer := range viewers {
 		pages[viewer.Place-1] = &commonPage{asNobody, viewer.LikedIds}

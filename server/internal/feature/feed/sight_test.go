@@ -1,7 +1,9 @@
 package feed_test
 
 import (
+	"fmt"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -64,6 +66,23 @@ func TestAPostThatICannotSeeIsNowhere(t *testing.T) {
 			}
 			tm.ann.Get(tm.ann.read(post).ImageURL).OK()
 		})
+	}
+}
+
+func TestTheFirstPageIsRightWhereverAConcealedPostLies(t *testing.T) {
+	tm := newTeam(t)
+	var posts []uuid.UUID
+	for _, text := range []string{"1", "2", "3", "4", "5"} {
+		posts = append(posts, tm.ann.post(text))
+		tm.Clock.Advance(time.Second)
+	}
+	tm.set(tm.Feed.Posts(), posts[0], access.Hidden)
+	tm.set(tm.Feed.Posts(), posts[2], access.Hidden)
+	tm.shun(tm.bob, posts[3])
+	for viewer, all := range map[*person][]string{&tm.ann: {"5", "4", "3", "2", "1"}, &tm.bob: {"5", "2"}, &tm.cy: {"5", "4", "2"}} {
+		for limit := 1; limit <= 6; limit++ {
+			assert.Equal(t, all, viewer.texts(fmt.Sprint("/posts?limit=", limit)), limit)
+		}
 	}
 }
 

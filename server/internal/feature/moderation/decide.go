@@ -170,7 +170,7 @@ func (s *Service) actOnMember(ctx context.Context, tx pgx.Tx, in DecisionInput, 
 		if err := s.deps.Members.Suspend(ctx, tx, memberID, in.Reason); err != nil {
 			return err
 		}
-		return s.deps.Auth.EndSessions(ctx, tx, memberID)
+		return s.deps.Auth.SuspendSessions(ctx, tx, memberID)
 	case reinstate:
 		return s.deps.Members.Reinstate(ctx, tx, memberID)
 	case hideAll:

@@ -195,8 +195,11 @@ func TestSuspensionSignsOutAtOnceAndShowsItsReason(t *testing.T) {
 	person, staff := env.Member(), env.Staff()
 	staff.Decide("suspend", access.Profile, env.Owner().ID).Fails(http.StatusConflict, "cannot_suspend_staff")
 	staff.Decide("suspend", access.Profile, env.Pending().ID).Fails(http.StatusNotFound, "not_found")
+	device := JSON{"refreshToken": person.Tokens().RefreshToken}
 	staff.Decide("suspend", access.Profile, person.ID).OK()
 	person.Get("/me").Fails(http.StatusUnauthorized, "unauthorized")
+	require.NoError(t, env.Auth.Sweep(t.Context()))
+	env.Anonymous().Post("/auth/refresh", device).Fails(http.StatusUnauthorized, "suspended")
 
 	tokens := apptest.As[auth.Tokens](env.Anonymous().Post("/auth/signin", JSON{"email": person.Email, "password": apptest.Password}))
 	again := env.WithToken(tokens.AccessToken)
@@ -206,6 +209,9 @@ func TestSuspensionSignsOutAtOnceAndShowsItsReason(t *testing.T) {
 	staff.Decide("reinstate", access.Profile, person.ID).OK()
 	outcome, _ := lastWord(t, again)
 	assert.Equal(t, notification.Reinstated, outcome)
+	env.Anonymous().Post("/auth/refresh", device).Fails(http.StatusUnauthorized, "unauthorized")
+	require.NoError(t, env.Auth.Sweep(t.Context()))
+	assert.Zero(t, apptest.Scalar[int](env, "SELECT count(*) FROM suspended_sessions"))
 }
 
 func TestAPostThatMatchesTheWordListWaits(t *testing.T) {

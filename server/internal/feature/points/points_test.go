@@ -3,6 +3,7 @@ package points_test
 import (
 	"context"
 	"errors"
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -76,6 +77,9 @@ func TestDefaultLevelsFollowTheReaderUntilRenamed(t *testing.T) {
 		for _, level := range levels(reader).Items {
 			assert.NotEmpty(t, level.Name, language)
 		}
+	}
+	for asked, name := range map[string]string{"de": "Silber", "es": "Argent"} {
+		assert.Contains(t, string(editor.Do(http.MethodGet, "/levels", nil, "Accept-Language", asked).OK().Body), name)
 	}
 	edited := levels(editor)
 	assert.Equal(t, "Argent", edited.Items[2].Name)

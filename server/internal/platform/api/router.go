@@ -6,6 +6,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"time"
 
@@ -162,6 +163,10 @@ func (r *Router) admit(ctx context.Context, req *http.Request, access Access) (C
 	caller, err := r.authenticate(ctx, token)
 	if err == nil && !caller.Has(access) {
 		err = fault.Forbidden
+	}
+	// A person's devices may be in different languages.
+	if asked := Language(req.Header.Get("Accept-Language")); slices.Contains(Languages, asked) {
+		caller.Language = asked
 	}
 	return caller, err
 }

@@ -3,15 +3,16 @@ SELECT p.* FROM post_cards(@viewer_id) p
 WHERE (p.created_at, p.id) < (@before_time::timestamptz, @before_id::uuid)
 ORDER BY p.created_at DESC, p.id DESC LIMIT @row_limit;
 
--- Those for whom post_cards gives what it gives for nobody, likes aside. No like is older than its post, in any time zone.
+-- Those for whom post_cards gives what it gives for nobody back to the oldest post, likes aside. No like is older than its post, in any time zone.
 -- name: ListCommonViewers :many
 SELECT viewer.place::int AS place, ARRAY(
   SELECT l.post_id FROM likes l
   WHERE l.profile_id = viewer.id AND l.day >= (@oldest::timestamptz)::date - 2 AND (l.post_id = ANY(@post_ids::uuid[])) IS TRUE
 )::uuid[] AS liked_ids
 FROM unnest(@viewer_ids::uuid[]) WITH ORDINALITY AS viewer(id, place), sight(viewer.id) s
-WHERE s.blocked = '{}' AND s.shunned = '{}' AND NOT EXISTS (
-  SELECT FROM posts p WHERE p.author_id = viewer.id AND p.visibility <> 'shown'
+WHERE s.blocked = '{}' AND NOT EXISTS (
+  SELECT FROM unnest(s.shunned) item WHERE (SELECT p.created_at < @oldest FROM posts p WHERE p.id = item) IS NOT TRUE
+  UNION ALL SELECT FROM posts p WHERE p.author_id = viewer.id AND p.visibility <> 'shown' AND (p.created_at >= @oldest) IS TRUE
   UNION ALL SELECT FROM comments c WHERE c.author_id = viewer.id AND c.visibility <> 'shown'
   UNION ALL SELECT FROM profiles a WHERE a.id = viewer.id AND a.visibility <> 'shown'
 );
