@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, expect, quizOf, samplePhoto, shown, signInByCookie, test } from './support/index.ts';
+import { button, expect, holdPhotos, quizOf, samplePhoto, shown, signInByCookie, test } from './support/index.ts';
 import type { Page } from '@playwright/test';
 import type { NewLesson } from '../app/src/core/api/types.gen.ts';
 import type { Team } from './support/index.ts';

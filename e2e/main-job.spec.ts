@@ -1,7 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
-import { expect, LAPTOP, PASSWORD, samplePhoto, sampleVideo, test } from './support/index.ts';
+import { expect, LAPTOP, PASSWORD, samplePhoto, sampleVideo, shown, test } from './support/index.ts';
 
 /** A page, with its controls named by their catalogue keys. */
 function inLanguage(page, locale) {
@@ -141,6 +141,6 @@ for (const [ownerLanguage, memberLanguage] of [
 
     await owner.control('link', 'shell.home').click();
     await owner.sees(owner.t('home.today'));
-    await expect(owner.page.getByText(owner.t('home.steps'))).toBeHidden();
+    await expect(shown(owner.page, owner.t('home.steps'))).toBeHidden();
   });
 }

@@ -1,4 +1,4 @@
-import { expect, LAPTOP, link, signInByCookie, test } from './support/index.ts';
+import { button, expect, LAPTOP, link, signInByCookie, shown, test } from './support/index.ts';
 
 const phone = { width: 320, height: 640 };
 
@@ -35,6 +35,30 @@ test('tabs and Back move between screens without loading the page again', async 
   await page.goBack();
   await expect(page).toHaveTitle('Courses');
   expect(loads).toBe(0);
+});
+
+test('a day in the side bar leaves no pile of screens, and Back retraces it', async ({ page, team }) => {
+  await page.setViewportSize(LAPTOP);
+  await signInByCookie(page, team.owner);
+  await page.goto('/app/');
+  const places = ['Community', 'Levels', 'Audit log', 'Tasks', 'Courses', 'Goals'];
+  const expectAt = (name) => expect(shown(page, name).and(page.locator('h1'))).toBeVisible();
+  async function goRound() {
+    for (const name of places) {
+      await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+      await expectAt(name);
+    }
+    return page.locator('main').count();
+  }
+  await goRound();
+  expect(await goRound()).toBe(await goRound());
+
+  await button(page, 'Back').click();
+  await expectAt('Courses');
+  for (const name of places.slice(0, -2).toReversed()) {
+    await page.goBack();
+    await expectAt(name);
+  }
 });
 
 test('the side bar counts a new applicant within 30 seconds, and leads everywhere', async ({ page, team }) => {

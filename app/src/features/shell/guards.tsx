@@ -10,6 +10,8 @@ import { useMe, useMeQuery, useTeam } from '@/core/session/me';
 import { SafetySheets } from '@/features/moderation';
 import { PushRouting, usePushRegistration } from '@/features/push';
 
+import { staffDestinations } from './destinations';
+
 // These only lead people to the right screen. The server decides what anyone may read or do.
 
 export function MemberLayout() {
@@ -50,7 +52,18 @@ function MemberScreens() {
   );
 }
 
+// A singular link reaches only the outer stack, so this one is told which screens it needs once.
+const staffScreens = staffDestinations.map(({ href }) =>
+  href.replace('/staff/', '').replace('courses', 'courses/index'),
+);
+
 export function StaffLayout() {
   if (useMe()?.role !== 'staff') return <Redirect href="/" />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {staffScreens.map((name) => (
+        <Stack.Screen key={name} name={name} dangerouslySingular />
+      ))}
+    </Stack>
+  );
 }

@@ -32,8 +32,9 @@ export function SideBar({ me }: { me: Me }) {
 
   function linkTo(destination: Destination) {
     const isCurrent = isAt(path, destination);
+    // Singular, or each click would leave one more screen mounted behind the others.
     return (
-      <Link key={destination.href} href={destination.href} asChild>
+      <Link key={destination.href} href={destination.href} dangerouslySingular asChild>
         <Pressable
           aria-current={isCurrent && 'page'}
           accessibilityState={{ selected: isCurrent }}
@@ -78,7 +79,7 @@ export function SideBar({ me }: { me: Me }) {
         {me.role === 'staff' && section(t('shell.staff'), staffDestinations)}
         {section(t('shell.tools'), [...toolDestinations, ...personalDestinations])}
       </ScrollView>
-      <Link href="/profile" asChild>
+      <Link href="/profile" dangerouslySingular asChild>
         <Pressable className="flex-row items-center gap-3 border-t border-line px-5 py-3 hover:bg-ground active:bg-sunken">
           <Avatar name={me.displayName} url={me.avatarUrl} />
           <View className="flex-1">
