@@ -37,6 +37,19 @@ test('tabs and Back move between screens without loading the page again', async 
   expect(loads).toBe(0);
 });
 
+test('the owner’s Home counts the team only until it has people', async ({ page, team }) => {
+  await team.member();
+  let counts = 0;
+  page.on('request', (request) => request.url().endsWith('/staff/dashboard') && counts++);
+  await signInByCookie(page, team.owner);
+  await Promise.all([page.waitForResponse('**/staff/dashboard'), page.goto('/app/')]);
+  await link(page, 'Courses').click();
+  await expect(page).toHaveTitle('Courses');
+  const before = counts;
+  await Promise.all([page.waitForResponse('**/home?*'), link(page, 'Home').click()]);
+  expect(counts).toBe(before);
+});
+
 test('a day in the side bar leaves no pile of screens, and Back retraces it', async ({ page, team }) => {
   await page.setViewportSize(LAPTOP);
   await signInByCookie(page, team.owner);

@@ -14,14 +14,28 @@ interface ReadOptions {
   staleTime?: number;
 }
 
+interface Until<Data> {
+  /** Stops asking once an answer passes this. */
+  until?: (data: Data) => boolean;
+}
+
 export const queryFor = <Id extends OperationId>(id: Id, input: Input<Id>) => ({
   queryKey: [id, input] as const,
   queryFn: () => call(id, input),
 });
 
 /** Reads for a screen: the cache shows at once, and is brought up to date whenever the screen comes into view. */
-export function useRead<Id extends OperationId>(id: Id, input: Input<Id>, options: ReadOptions = {}) {
-  return useQuery({ ...queryFor(id, input), ...options, subscribed: useIsFocused() });
+export function useRead<Id extends OperationId>(
+  id: Id,
+  input: Input<Id>,
+  { until, enabled = true, ...options }: ReadOptions & Until<Output<Id>> = {},
+) {
+  return useQuery({
+    ...queryFor(id, input),
+    ...options,
+    enabled: ({ state: { data } }) => enabled && !(data && until?.(data)),
+    subscribed: useIsFocused(),
+  });
 }
 
 type ListId = { [Id in OperationId]: 'cursor' extends keyof Input<Id> ? Id : never }[OperationId];

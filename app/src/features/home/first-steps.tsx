@@ -5,7 +5,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
-import type { Home } from '@/core/api';
+import type { Dashboard, Home } from '@/core/api';
 import { useI18n } from '@/core/i18n';
 import { useRead } from '@/core/queries';
 import { useTeam } from '@/core/session/me';
@@ -13,13 +13,16 @@ import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
+const isPeopled = ({ members, invitations, approvals }: Dashboard) => members + invitations + approvals.waiting > 1;
+
 /** What a new owner has left to do. It goes once the team has a course and people. */
 export function FirstSteps({ home }: { home: Home }) {
   const { t } = useI18n();
   const team = useTeam();
-  const size = useRead('getDashboard', {}).data;
+  // It counts the whole team, which is too much work for every visit to Home.
+  const size = useRead('getDashboard', {}, { until: isPeopled }).data;
   const hasCourse = Boolean(home.currentCourse) || home.certificates.length > 0;
-  const hasPeople = !size || size.members + size.invitations + size.approvals.waiting > 1;
+  const hasPeople = !size || isPeopled(size);
   if (hasCourse && hasPeople) return null;
 
   const steps = [
